@@ -1,0 +1,4 @@
+import { buildContentIfStale } from "./content/build";
+import { runScript } from "./run-script";
+
+runScript(buildContentIfStale);

@@ -1,0 +1,43 @@
+import { readFileSync } from "node:fs";
+import path from "node:path";
+import { parse } from "csv-parse/sync";
+
+export type TsvRow = { fields: Record<string, string>; /** `file:line` */ location: string };
+
+type ParsedRecord = { record: Record<string, string>; info: { lines: number } };
+
+/** Reads a tab-separated file with a header. Missing trailing fields are read as "". */
+export function readTsv(filePath: string, requiredColumns: readonly string[]): TsvRow[] {
+  const fileName = path.basename(filePath);
+  const emptyFields = Object.fromEntries(requiredColumns.map((column) => [column, ""]));
+
+  function parseHeader(header: string[]): string[] {
+    const columns = header.map((column) => column.toLowerCase());
+    const missing = requiredColumns.filter((column) => !columns.includes(column));
+    if (missing.length > 0) {
+      throw new Error(`the tab-separated header lacks the columns: ${missing.join(", ")}`);
+    }
+    return columns;
+  }
+
+  try {
+    const records = parse<ParsedRecord>(readFileSync(filePath), {
+      delimiter: "\t",
+      record_delimiter: ["\r\n", "\n", "\r"],
+      quote: false,
+      bom: true,
+      trim: true,
+      info: true,
+      columns: parseHeader,
+      relax_column_count_less: true,
+      skip_records_with_empty_values: true,
+      skip_empty_lines: true,
+    });
+    return records.map(({ record, info }) => ({
+      fields: { ...emptyFields, ...record },
+      location: `${fileName}:${info.lines}`,
+    }));
+  } catch (error) {
+    throw new Error(`${fileName}: ${(error as Error).message}`, { cause: error });
+  }
+}

@@ -1,0 +1,76 @@
+import {
+  MAX_ANSWER_LENGTH,
+  type SpokenLanguage,
+  type TranslateRequest,
+} from "@/lib/backend/protocol";
+import { countKhmerLetters, countLatinLetters } from "@/lib/language/khmer";
+import { toSearchKey } from "@/lib/language/search-key";
+import { containsReasoningMarkup } from "./reasoning-filter";
+
+const FOREIGN_LETTER = /[^\p{Script=Latin}\p{Script=Khmer}\p{Script=Common}\p{Script=Inherited}]/gu;
+const REPEATED_SYLLABLE = /(\p{L}.{0,7}?)\1{7,}/su;
+const REPEATED_PHRASE = /(\p{L}.{7,99}?)\1{3,}/su;
+const KHMER_QUESTION = /^តើ|(?:ទេ|ឬ|នៅ|អ្វី|ណា|ប៉ុន្មាន|ម្ដេច|ម្តេច|ដែរ)$/;
+const MAX_LENGTH_RATIO = 5;
+const LENGTH_ALLOWANCE = 80;
+
+/** Each function returns a description of the first defect in a model's output, or null. */
+type Defect = string | null;
+
+export function hasRepetition(text: string): boolean {
+  return REPEATED_SYLLABLE.test(text) || REPEATED_PHRASE.test(text);
+}
+
+/** A character that the learner typed may be quoted back. */
+export function findCharacterDefect(output: string, input: string): Defect {
+  const foreignLetters = output.match(FOREIGN_LETTER) ?? [];
+  if (foreignLetters.some((letter) => !input.includes(letter))) return "unexpected script";
+  return containsReasoningMarkup(output) && !containsReasoningMarkup(input)
+    ? "reasoning markup"
+    : null;
+}
+
+export function findTranslationDefect(
+  output: string,
+  { direction, text }: TranslateRequest,
+): Defect {
+  if (output === "") return "empty text";
+  if (toSearchKey(output) === toSearchKey(text)) return "echo of the input";
+  const hasKhmer = countKhmerLetters(output) > 0;
+  const isTargetScript = direction === "fr_km" ? hasKhmer : !hasKhmer && /[\p{L}\d]/u.test(output);
+  if (!isTargetScript) return "not in the target language";
+  if (text.endsWith("?") && !output.includes("?") && !KHMER_QUESTION.test(output)) {
+    return "a question was answered instead of translated";
+  }
+  if (output.length > text.length * MAX_LENGTH_RATIO + LENGTH_ALLOWANCE) return "excessive length";
+  if (output.length * MAX_LENGTH_RATIO + LENGTH_ALLOWANCE < text.length) return "truncated text";
+  if (hasRepetition(output) && !hasRepetition(text)) return "repetition loop";
+  return findCharacterDefect(output, text);
+}
+
+export function findTranscriptDefect(transcript: string, language: SpokenLanguage): Defect {
+  const hasKhmer = countKhmerLetters(transcript) > 0;
+  const isOtherLanguage =
+    language === "km" ? !hasKhmer && countLatinLetters(transcript) > 0 : hasKhmer;
+  if (isOtherLanguage) return "not in the requested language";
+  return hasRepetition(transcript) ? "repetition loop" : findCharacterDefect(transcript, "");
+}
+
+const DELIMITER_OVERLAP = 12;
+const REPETITION_CHECK_INTERVAL = 200;
+const REPETITION_WINDOW = 600;
+
+/** Validates the part of a streamed `answer` after `validatedLength`, in time linear overall. */
+export function findAnswerChunkDefect(
+  answer: string,
+  validatedLength: number,
+  input: string,
+): Defect {
+  if (answer.length > MAX_ANSWER_LENGTH) return "excessive length";
+  const isRepetitionCheckDue =
+    Math.floor(answer.length / REPETITION_CHECK_INTERVAL) >
+    Math.floor(validatedLength / REPETITION_CHECK_INTERVAL);
+  if (isRepetitionCheckDue && hasRepetition(answer.slice(-REPETITION_WINDOW)))
+    return "repetition loop";
+  return findCharacterDefect(answer.slice(Math.max(0, validatedLength - DELIMITER_OVERLAP)), input);
+}
