@@ -14,6 +14,7 @@ import { GENERATED_DIRECTORY, PROJECT_ROOT } from "../paths";
 import { readCourse } from "./course-source";
 import { buildDictionaryDatabase } from "./dictionary-database";
 import { readLexicon, type SourceEntry } from "./lexicon-source";
+import { readVerbs } from "./verb-source";
 
 const INPUT_DIRECTORIES = [
   "content/lexicon",
@@ -87,6 +88,7 @@ export async function buildContentIfStale(): Promise<void> {
     headwordCount: new Set(entries.map((entry) => entry.headword)).size,
   };
   writeLessons(lessons);
+  writeGeneratedFile("verbs.json", JSON.stringify(readVerbs()));
   writeGeneratedFile("dictionary.db", bytes);
   writeGeneratedFile("dictionary-manifest.json", JSON.stringify(manifest));
   writeGeneratedFile(INPUT_HASH_FILE, inputHash);

@@ -5,10 +5,10 @@ import {
   type LexiconEntry,
 } from "@/lib/catalog/entry";
 import { dedupeBy } from "@/lib/collections";
+import { REFLEXIVE_PREFIX } from "@/lib/language/verb-forms";
 import type { SpellChecker } from "./spell-checker";
 import type { WordInflector } from "./word-inflector";
 
-const REFLEXIVE_PRONOUN = /^(?:se |s')/;
 const ELIDING_WORD = /^(?:[cdjlmnst]e|la|(?:jus|lors|puis|quoi)?que|.* (?:de|que))$/;
 const REFLEXIVE_PRONOUNS_BY_ENDING: [RegExp, string[]][] = [
   [/ons$/, ["nous "]],
@@ -56,7 +56,7 @@ function addReflexivePronouns(form: InflectedForm, isElided: boolean): Inflected
 
 /** Conjugates the first word, so that `avoir faim` gives `ai faim` and `se lever` gives `me lève`. */
 function inflectVerb(headword: string, inflectWord: WordInflector): InflectedForm[] {
-  const pronoun = REFLEXIVE_PRONOUN.exec(headword)?.[0] ?? "";
+  const pronoun = REFLEXIVE_PREFIX.exec(headword)?.[0] ?? "";
   const [infinitive, ...complement] = headword.slice(pronoun.length).split(" ");
   const forms = inflectWord(infinitive, "v");
   const reflexiveForms = pronoun

@@ -8,7 +8,6 @@ import {
   PARTS_OF_SPEECH,
   toExampleId,
 } from "@/lib/catalog/entry";
-import { normalizeText } from "@/lib/language/text";
 import { LEXICON_DIRECTORY } from "../paths";
 import { parseWithSchema } from "./schema-errors";
 import { readTsv } from "./tsv";
@@ -18,23 +17,22 @@ export type SourceEntry = LexiconEntry & {
   /** `file:line` */ location: string;
 };
 
-const text = z.string().overwrite((value) => normalizeText(value).replaceAll("’", "'"));
-const list = text.transform((value) => (value === "" ? [] : value.split(/ ?\| ?/)));
+const list = z.string().transform((value) => (value === "" ? [] : value.split(/ ?\| ?/)));
 const requiredList = list.pipe(z.array(z.string().min(1)).min(1));
 
 const columnsSchema = z.object({
   id: z.coerce.number().int().positive(),
-  headword: text.min(1),
+  headword: z.string().min(1),
   pos: z.enum(PARTS_OF_SPEECH),
   gender: z.enum(["m", "f", "mf", ""]),
-  ipa: text.min(1),
+  ipa: z.string().min(1),
   rank: z.coerce.number().int().positive(),
   en: requiredList,
   km: requiredList,
   example_fr: requiredList.pipe(z.array(z.string()).max(MAX_EXAMPLES_PER_ENTRY)),
   example_km: requiredList,
   related: requiredList.pipe(z.array(z.string()).max(5)),
-  article: text.pipe(z.enum(["", "le", "la", "l'", "les", "-"])),
+  article: z.enum(["", "le", "la", "l'", "les", "-"]),
   tags: list.pipe(z.array(z.enum(ENTRY_TAGS))),
 });
 

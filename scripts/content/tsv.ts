@@ -1,15 +1,19 @@
 import { readFileSync } from "node:fs";
 import path from "node:path";
 import { parse } from "csv-parse/sync";
+import { normalizeText } from "@/lib/language/text";
 
 export type TsvRow = { fields: Record<string, string>; /** `file:line` */ location: string };
 
 type ParsedRecord = { record: Record<string, string>; info: { lines: number } };
 
+function normalizeField(value = ""): string {
+  return normalizeText(value).replaceAll("’", "'");
+}
+
 /** Reads a tab-separated file with a header. Missing trailing fields are read as "". */
 export function readTsv(filePath: string, requiredColumns: readonly string[]): TsvRow[] {
   const fileName = path.basename(filePath);
-  const emptyFields = Object.fromEntries(requiredColumns.map((column) => [column, ""]));
 
   function parseHeader(header: string[]): string[] {
     const columns = header.map((column) => column.toLowerCase());
@@ -34,7 +38,9 @@ export function readTsv(filePath: string, requiredColumns: readonly string[]): T
       skip_empty_lines: true,
     });
     return records.map(({ record, info }) => ({
-      fields: { ...emptyFields, ...record },
+      fields: Object.fromEntries(
+        requiredColumns.map((column) => [column, normalizeField(record[column])]),
+      ),
       location: `${fileName}:${info.lines}`,
     }));
   } catch (error) {

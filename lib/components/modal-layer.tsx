@@ -1,0 +1,70 @@
+import * as DialogPrimitive from "@rn-primitives/dialog";
+import { type ReactElement, type ReactNode, useEffect } from "react";
+import {
+  Keyboard,
+  type StyleProp,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from "react-native";
+import { usePalette } from "@/lib/contexts/palette";
+import { RADIUS } from "@/lib/theme/metrics";
+
+type Props = {
+  label: string;
+  onDismiss: () => void;
+  /** Positions the panel, which is centered by default. */
+  overlayStyle?: StyleProp<ViewStyle>;
+  maxHeight?: number;
+  children: ReactNode;
+};
+
+const MAX_PANEL_WIDTH = 420;
+const MARGIN = 16;
+
+/** A modal panel. A press outside it or Android's back button dismisses it. */
+export function ModalLayer({
+  label,
+  onDismiss,
+  overlayStyle,
+  maxHeight,
+  children,
+}: Props): ReactElement {
+  const palette = usePalette();
+  const { width, height } = useWindowDimensions();
+  const panelStyle = {
+    width: Math.min(width - 2 * MARGIN, MAX_PANEL_WIDTH),
+    maxHeight: maxHeight ?? height * 0.8,
+    backgroundColor: palette.card,
+    borderColor: palette.border,
+  };
+  useEffect(() => Keyboard.dismiss(), []);
+
+  return (
+    <DialogPrimitive.Root open onOpenChange={onDismiss} style={styles.anchor}>
+      <DialogPrimitive.Portal>
+        <DialogPrimitive.Overlay
+          accessible={false}
+          style={StyleSheet.flatten([
+            styles.overlay,
+            { backgroundColor: palette.scrim },
+            overlayStyle,
+          ])}
+        >
+          <DialogPrimitive.Content aria-label={label}>
+            <DialogPrimitive.Title style={styles.hidden}>{label}</DialogPrimitive.Title>
+            <View style={[styles.panel, panelStyle]}>{children}</View>
+          </DialogPrimitive.Content>
+        </DialogPrimitive.Overlay>
+      </DialogPrimitive.Portal>
+    </DialogPrimitive.Root>
+  );
+}
+
+const styles = StyleSheet.create({
+  anchor: { position: "absolute" },
+  hidden: { display: "none" },
+  overlay: { position: "absolute", inset: 0, alignItems: "center", justifyContent: "center" },
+  panel: { borderRadius: RADIUS.sheet, borderWidth: StyleSheet.hairlineWidth, overflow: "hidden" },
+});
