@@ -4,7 +4,7 @@ level: A2
 title: { km: "គ្រូពេទ្យ និងឱសថស្ថាន", en: "Doctor and pharmacy", fr: "Médecin et pharmacie" }
 speakers:
   a: { name: "Dara", km: "អ្នកជំងឺ" }
-  b: { name: "La médecin", km: "គ្រូពេទ្យ" }
+  b: { name: "Le médecin", km: "គ្រូពេទ្យ" }
 body: |
   «លេបថ្នាំ» ឬ «ផឹកថ្នាំ» ភាសាបារាំងថា **prendre un médicament**។ នៅបារាំង គ្រូពេទ្យមិនលក់ថ្នាំទេ។ គាត់ចេញ **une ordonnance** (វេជ្ជបញ្ជា) ឱ្យអ្នកយកទៅឱសថស្ថាន។ ថ្នាំជាច្រើន ដូចជាថ្នាំផ្សះ មិនអាចទិញដោយសេរីបានទេ។
 
