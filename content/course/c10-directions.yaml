@@ -23,7 +23,7 @@ phrases:
   - { id: 11, speaker: a, fr: "Vous pouvez me montrer sur le plan ?", km: "សូមបង្ហាញខ្ញុំលើផែនទីបានទេ?" }
   - { id: 12, speaker: b, fr: "Nous sommes ici. La gare est en face de la poste.", km: "យើងនៅត្រង់នេះ។ ស្ថានីយនៅទល់មុខប្រៃសណីយ៍។" }
   - { id: 13, speaker: a, fr: "Il y a des toilettes près d'ici ?", km: "នៅជិតនេះមានបង្គន់ទេ?" }
-  - { id: 14, speaker: b, fr: "Oui, derrière l'église, à côté du parc.", km: "មាន នៅក្រោយព្រះវិហារ ក្បែរសួនច្បារ។" }
+  - { id: 14, speaker: b, fr: "Oui, derrière l'église, à côté du parc.", km: "មាន នៅក្រោយព្រះវិហារគ្រិស្ត ក្បែរសួនច្បារ។" }
   - { id: 15, speaker: a, fr: "Merci, c'est très gentil.", km: "អរគុណ អ្នកស្រីចិត្តល្អណាស់។" }
 keywords:
   - { id: 21, fr: "tout droit", km: "ទៅត្រង់" }

@@ -13,7 +13,7 @@ phrases:
   - { id: 1, speaker: a, fr: "Bonjour. Pour aller à l'hôpital, s'il vous plaît ?", km: "ជម្រាបសួរ។ តើទៅមន្ទីរពេទ្យត្រូវជិះអ្វីដែរ?" }
   - { id: 2, speaker: b, fr: "Vous prenez le métro, ligne quatre.", km: "អ្នកស្រីជិះរថភ្លើងក្រោមដី ខ្សែលេខបួន។" }
   - { id: 3, speaker: a, fr: "C'est direct ?", km: "ទៅដល់តែម្ដងមែនទេ?" }
-  - { id: 4, speaker: b, fr: "Non, il faut changer à la gare du Nord.", km: "ទេ ត្រូវប្ដូរខ្សែនៅស្ថានីយខាងជើង។" }
+  - { id: 4, speaker: b, fr: "Non, il faut changer à la gare du Nord.", km: "ទេ ត្រូវប្ដូរខ្សែនៅស្ថានីយ Gare du Nord។" }
   - { id: 5, speaker: a, fr: "Il y a aussi un bus ?", km: "មានឡានក្រុងដែរទេ?", say: { "bus": "bys" } }
   - { id: 6, speaker: b, fr: "Oui, le trente-huit. L'arrêt est devant la station.", km: "មាន លេខសាមសិបប្រាំបី។ ចំណតនៅមុខស្ថានីយនេះ។" }
   - { id: 7, speaker: a, fr: "Je dois descendre où ?", km: "តើខ្ញុំត្រូវចុះនៅឯណា?" }

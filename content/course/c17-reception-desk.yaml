@@ -16,7 +16,7 @@ phrases:
   - { id: 4, speaker: b, fr: "Au nom de Martin, pour trois nuits.", km: "ឈ្មោះម៉ាតាំង សម្រាប់បីយប់។" }
   - { id: 5, speaker: a, fr: "En effet. Puis-je voir votre passeport ?", km: "ចាស ត្រូវហើយ។ ខ្ញុំសុំមើលលិខិតឆ្លងដែនរបស់លោកបានទេ?" }
   - { id: 6, speaker: b, fr: "Le voici. La chambre est prête ?", km: "នេះបាទ។ បន្ទប់រៀបចំរួចហើយឬនៅ?" }
-  - { id: 7, speaker: a, fr: "Presque. Asseyez-vous et veuillez remplir cette fiche.", km: "ជិតរួចហើយ។ សូមអញ្ជើញអង្គុយ ហើយបំពេញក្រដាសនេះ។" }
+  - { id: 7, speaker: a, fr: "Presque. Veuillez vous asseoir et remplir cette fiche.", km: "ជិតរួចហើយ។ សូមអញ្ជើញអង្គុយ ហើយបំពេញក្រដាសនេះ។" }
   - { id: 8, speaker: b, fr: "On peut boire l'eau du robinet ?", km: "ទឹកម៉ាស៊ីនអាចផឹកបានទេ?" }
   - { id: 9, speaker: a, fr: "Prenez plutôt les bouteilles dans la chambre. Elles sont gratuites.", km: "សូមពិសាទឹកដបក្នុងបន្ទប់វិញ។ មិនគិតថ្លៃទេ។" }
   - { id: 10, speaker: b, fr: "Demain, je voudrais voir le lever du soleil sur les temples.", km: "ស្អែក ខ្ញុំចង់ទៅមើលថ្ងៃរះនៅប្រាសាទ។" }

@@ -21,7 +21,7 @@ phrases:
   - { id: 9, speaker: a, fr: "Quand est-ce que les cours commencent ?", km: "តើចូលរៀននៅពេលណា?" }
   - { id: 10, speaker: b, fr: "Le douze septembre. L'emploi du temps est en ligne.", km: "ថ្ងៃទីដប់ពីរ ខែកញ្ញា។ កាលវិភាគមាននៅលើអ៊ីនធឺណិត។" }
   - { id: 11, speaker: a, fr: "Et les examens auront lieu quand ?", km: "ចុះការប្រឡងនឹងធ្វើនៅពេលណា?" }
-  - { id: 12, speaker: b, fr: "À la fin de chaque semestre. Il faut avoir la moyenne.", km: "នៅចុងឆមាសនីមួយៗ។ ត្រូវបានពិន្ទុមធ្យមភាគ។" }
+  - { id: 12, speaker: b, fr: "À la fin de chaque semestre. Il faut avoir la moyenne.", km: "នៅចុងឆមាសនីមួយៗ។ ត្រូវប្រឡងឱ្យបានពិន្ទុមធ្យមភាគ។" }
   - { id: 13, speaker: a, fr: "J'ai encore du mal à prendre des notes en français.", km: "ខ្ញុំនៅពិបាកកត់មេរៀនជាភាសាបារាំង។" }
   - { id: 14, speaker: b, fr: "Il y a des cours de soutien gratuits à la bibliothèque.", km: "មានថ្នាក់បំប៉នឥតគិតថ្លៃនៅបណ្ណាល័យ។" }
   - { id: 15, speaker: a, fr: "Merci, j'irai m'inscrire demain.", km: "អរគុណ ស្អែកខ្ញុំនឹងទៅចុះឈ្មោះ។" }

@@ -14,7 +14,7 @@ phrases:
   - { id: 2, speaker: a, fr: "Quel est le montant du loyer ?", km: "តើថ្លៃជួលប៉ុន្មាន?" }
   - { id: 3, speaker: b, fr: "Sept cents euros par mois, charges comprises.", km: "មួយខែប្រាំពីររយអឺរ៉ូ រួមទាំងថ្លៃសេវាអគារ។" }
   - { id: 4, speaker: a, fr: "L'électricité est comprise aussi ?", km: "រួមទាំងថ្លៃភ្លើងដែរឬ?" }
-  - { id: 5, speaker: b, fr: "Non, seulement l'eau et le chauffage.", km: "ទេ មានតែទឹក និងកម្ដៅប៉ុណ្ណោះ។" }
+  - { id: 5, speaker: b, fr: "Non, seulement l'eau et le chauffage.", km: "ទេ មានតែថ្លៃទឹក និងថ្លៃប្រព័ន្ធកម្ដៅប៉ុណ្ណោះ។" }
   - { id: 6, speaker: a, fr: "Il faut verser un dépôt de garantie ?", km: "តើត្រូវបង់ប្រាក់កក់ទេ?" }
   - { id: 7, speaker: b, fr: "Oui, un mois de loyer. Vous avez un garant ?", km: "ត្រូវបង់ ស្មើថ្លៃជួលមួយខែ។ លោកមានអ្នកធានាទេ?" }
   - { id: 8, speaker: a, fr: "Oui, mon oncle. Regardez, il y a une fuite sous l'évier.", km: "មាន គឺពូខ្ញុំ។ មើលនែ៎ មានទឹកលេចនៅក្រោមកន្លែងលាងចាន។" }

@@ -14,7 +14,7 @@ phrases:
   - { id: 2, speaker: b, fr: "Bonjour, madame. Merci d'être venue.", km: "ជម្រាបសួរអ្នកស្រី។ អរគុណដែលបានអញ្ជើញមក។" }
   - { id: 3, speaker: a, fr: "Comment ça se passe en classe ?", km: "តើកូនខ្ញុំរៀនយ៉ាងម៉េចដែរ?" }
   - { id: 4, speaker: b, fr: "Elle a fait beaucoup de progrès depuis la rentrée.", km: "នាងរីកចម្រើនច្រើន តាំងពីថ្ងៃចូលរៀនមក។" }
-  - { id: 5, speaker: a, fr: "Il y a des matières qu'elle trouve difficiles ?", km: "មានមុខវិជ្ជាណាដែលនាងពិបាកទេ?" }
+  - { id: 5, speaker: a, fr: "Il y a des matières qu'elle trouve difficiles ?", km: "មានមុខវិជ្ជាណាដែលនាងពិបាករៀនទេ?" }
   - { id: 6, speaker: b, fr: "Surtout la lecture. En calcul, elle est très forte.", km: "ជាពិសេសគឺអំណាន។ ខាងគិតលេខ នាងពូកែណាស់។" }
   - { id: 7, speaker: a, fr: "À la maison, nous ne parlons que khmer. C'est un problème ?", km: "នៅផ្ទះ យើងនិយាយតែភាសាខ្មែរ។ តើជាបញ្ហាទេ?", say: { "khmer": "kmɛʁ" } }
   - { id: 8, speaker: b, fr: "Pas du tout. Parler deux langues, c'est une chance.", km: "មិនជាបញ្ហាសោះ។ ចេះពីរភាសាជាសំណាងមួយ។" }

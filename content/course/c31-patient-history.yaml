@@ -21,10 +21,10 @@ phrases:
   - { id: 2, speaker: b, fr: "J'ai très mal au ventre depuis hier soir.", km: "ខ្ញុំឈឺពោះខ្លាំងតាំងពីល្ងាចម្សិលមិញ។" }
   - { id: 3, speaker: a, fr: "Pourriez-vous me montrer où se situe la douleur ?", km: "សូមបង្ហាញខ្ញុំថាឈឺត្រង់ណាបានទេ?" }
   - { id: 4, speaker: b, fr: "Ici, en bas à droite. Ça a commencé pendant que je dînais.", km: "ត្រង់នេះ ខាងក្រោមផ្នែកស្ដាំ។ វាចាប់ផ្ដើមពេលខ្ញុំកំពុងញ៉ាំបាយល្ងាច។" }
-  - { id: 5, speaker: a, fr: "Sur une échelle de zéro à dix, à combien est votre douleur ?", km: "បើគិតពីសូន្យដល់ដប់ តើលោកឈឺកម្រិតប៉ុន្មាន?" }
+  - { id: 5, speaker: a, fr: "Sur une échelle de zéro à dix, à combien évaluez-vous votre douleur ?", km: "បើគិតពីសូន្យដល់ដប់ តើលោកឈឺកម្រិតប៉ុន្មាន?" }
   - { id: 6, speaker: b, fr: "Je dirais sept. C'est pire quand je marche.", km: "ប្រហែលប្រាំពីរ។ ពេលដើរ កាន់តែឈឺ។" }
   - { id: 7, speaker: a, fr: "Avez-vous eu de la fièvre, des nausées ou de la diarrhée ?", km: "តើលោកមានក្ដៅខ្លួន ចង់ក្អួត ឬរាកទេ?" }
-  - { id: 8, speaker: b, fr: "J'avais des frissons cette nuit et j'ai vomi deux fois.", km: "យប់មិញខ្ញុំរងាញាក់ ហើយក្អួតពីរដង។" }
+  - { id: 8, speaker: b, fr: "J'ai eu des frissons cette nuit et j'ai vomi deux fois.", km: "យប់មិញខ្ញុំរងាញាក់ ហើយក្អួតពីរដង។" }
   - { id: 9, speaker: a, fr: "Avez-vous d'autres maladies ? Avez-vous déjà été opéré ?", km: "លោកមានជំងឺផ្សេងទៀតទេ? ធ្លាប់វះកាត់ទេ?" }
   - { id: 10, speaker: b, fr: "Je n'ai jamais été opéré, mais je suis diabétique, comme mon père.", km: "ខ្ញុំមិនដែលវះកាត់ទេ ប៉ុន្តែមានជំងឺទឹកនោមផ្អែម ដូចឪពុកខ្ញុំដែរ។" }
   - { id: 11, speaker: a, fr: "Suivez-vous un traitement ? Avez-vous des allergies ?", km: "លោកកំពុងប្រើថ្នាំអ្វីទេ? មានប្រតិកម្មនឹងអ្វីទេ?" }

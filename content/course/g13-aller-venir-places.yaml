@@ -48,5 +48,5 @@ questions:
   - { id: 6, type: typed, prompt: "បំបែក venir ជាបច្ចុប្បន្នកាល។", text: "Mes amis ___ de Lyon.", answer: "viennent", why: "ជាមួយ ils ទម្រង់គឺ viennent ដែលមាន n ពីរនៅកណ្ដាល។" }
   - { id: 7, type: typed, prompt: "សរសេរធ្នាក់៖ «គាត់ធ្វើការនៅប្រទេសបារាំង»។", text: "Il travaille ___ France.", answer: "en", why: "la France ជាប្រទេសភេទស្រី ដូច្នេះប្រើ en។" }
   - { id: 8, type: listen, prompt: "តើអ្នកឮកិរិយាសព្ទណា?", answer: "ils vont", wrong: ["ils ont", "ils sont", "ils viennent"], ipa: ["il vɔ̃", "il z‿ɔ̃", "il sɔ̃", "il vjɛn"], why: "ils vont (ពួកគេទៅ) មានសំឡេង v និងស្រៈ on។" }
-  - { id: 9, type: listen, prompt: "ម្នាក់ ឬច្រើននាក់? ជ្រើសអ្វីដែលអ្នកឮ។", answer: "Elle vient demain.", wrong: ["Elles viennent demain.", "Il vient demain.", "Ils viennent demain."], ipa: ["ɛl vjɛ̃ dəmɛ̃", "ɛl vjɛn dəmɛ̃", "il vjɛ̃ dəmɛ̃", "il vjɛn dəmɛ̃"], why: "vient គ្មានសំឡេង n នៅចុងទេ រីឯ viennent មាន។" }
+  - { id: 9, type: listen, prompt: "ម្នាក់ ឬច្រើននាក់? ជ្រើសអ្វីដែលអ្នកឮ។", answer: "Elle vient.", wrong: ["Elles viennent.", "Il vient.", "Ils viennent."], ipa: ["ɛl vjɛ̃", "ɛl vjɛn", "il vjɛ̃", "il vjɛn"], why: "vient គ្មានសំឡេង n នៅចុងទេ រីឯ viennent មាន។" }
   - { id: 10, type: choice, prompt: "បំពេញ៖ «គាត់ទៅបង្គន់»។", text: "Il va ___ toilettes.", answer: "aux", wrong: ["au", "à les", "à la"], why: "les toilettes ជាពហុវចនៈ ហើយ à និង les រួមជា aux។" }

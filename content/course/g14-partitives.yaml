@@ -34,10 +34,10 @@ phrases:
   - { id: 2, fr: "Elle achète de la viande.", km: "គាត់ទិញសាច់។" }
   - { id: 3, fr: "Vous avez de l'eau ?", km: "តើលោកមានទឹកទេ?" }
   - { id: 4, fr: "Il y a des légumes dans la soupe.", km: "មានបន្លែនៅក្នុងសម្ល។" }
-  - { id: 5, fr: "Un kilo de riz, s'il vous plaît.", km: "សូមយកអង្ករមួយគីឡូ។" }
+  - { id: 5, fr: "Un kilo de riz, s'il vous plaît.", km: "សុំអង្ករមួយគីឡូ។" }
   - { id: 6, fr: "Je ne mange pas de porc.", km: "ខ្ញុំមិនញ៉ាំសាច់ជ្រូកទេ។" }
   - { id: 7, fr: "Il boit beaucoup d'eau.", km: "គាត់ផឹកទឹកច្រើន។" }
-  - { id: 8, fr: "J'aime le thé avec un peu de sucre.", km: "ខ្ញុំចូលចិត្តតែដាក់ស្ករបន្តិច។" }
+  - { id: 8, fr: "J'aime le thé avec un peu de sucre.", km: "ខ្ញុំចូលចិត្តទឹកតែដាក់ស្ករបន្តិច។" }
 questions:
   - { id: 1, type: choice, prompt: "បំពេញ៖ «ខ្ញុំញ៉ាំនំប៉័ង»។", text: "Je mange ___ pain.", answer: "du", wrong: ["de", "de la", "des"], why: "pain ជានាមភេទប្រុស ហើយគ្មានបរិមាណជាក់លាក់ ដូច្នេះប្រើ du។" }
   - { id: 2, type: choice, prompt: "បំពេញ៖ «ខ្ញុំមិនញ៉ាំសាច់ទេ»។", text: "Je ne mange pas ___ viande.", answer: "de", wrong: ["du", "de l'", "des"], why: "ក្នុងប្រយោគបដិសេធ de la ក្លាយជា de។" }

@@ -34,7 +34,7 @@ questions:
   - { id: 3, type: choice, prompt: "ជ្រើសប្រយោគបដិសេធដែលត្រឹមត្រូវ។", answer: "Il ne va pas venir.", wrong: ["Il ne va venir pas.", "Il va ne venir pas.", "Il ne pas va venir."], why: "ne និង pas គៀបកិរិយាសព្ទដែលបំបែក គឺ va។" }
   - { id: 4, type: choice, prompt: "ជ្រើសទម្រង់របស់កិរិយាសព្ទ។", text: "Vous êtes en train de ___ ?", answer: "travailler", wrong: ["travaillez", "travaille", "travaillons"], why: "ក្រោយ en train de ប្រើទម្រង់ដើម។" }
   - { id: 5, type: typed, prompt: "បំពេញជាអនាគតជិត៖ «ពួកគេនឹងទិញផ្ទះ»។", text: "Ils ___ acheter une maison.", answer: "vont", why: "«នឹង» គឺ aller ហើយជាមួយ ils គឺ vont។" }
-  - { id: 6, type: typed, prompt: "បំពេញ៖ «នាងទើបតែចេញទៅ»។", text: "Elle ___ de sortir.", answer: "vient", why: "«ទើបតែ» គឺ venir de ហើយជាមួយ elle គឺ vient។" }
+  - { id: 6, type: typed, prompt: "បំពេញ៖ «នាងទើបតែចេញទៅ»។", text: "Elle ___ de sortir.", answer: "vient", accepted: ["vient juste", "vient tout juste", "vient à peine"], why: "«ទើបតែ» គឺ venir de ហើយជាមួយ elle គឺ vient។" }
   - { id: 7, type: typed, prompt: "បំពេញ៖ «ខ្ញុំកំពុងអាន»។", text: "Je suis en ___ de lire.", answer: "train", why: "«កំពុង» គឺ être en train de ដែលមិនទាក់ទងនឹងរថភ្លើងទេ។" }
   - { id: 8, type: listen, prompt: "រួចហើយ ឬមិនទាន់? ជ្រើសអ្វីដែលអ្នកឮ។", answer: "Il vient de payer.", wrong: ["Il vient payer.", "Il va payer.", "Il veut payer."], ipa: ["il vjɛ̃ də peje", "il vjɛ̃ peje", "il va peje", "il vø peje"], why: "ពាក្យ de ក្រោយ vient ប្រាប់ថាគាត់ទើបតែបង់រួច។" }
   - { id: 9, type: listen, prompt: "ស្ដាប់ រួចជ្រើសប្រយោគដែលអ្នកឮ។", answer: "Je vais partir.", wrong: ["Je veux partir.", "Je peux partir.", "Je dois partir."], ipa: ["ʒə vɛ paʁtiʁ", "ʒə vø paʁtiʁ", "ʒə pø paʁtiʁ", "ʒə dwa paʁtiʁ"], why: "vais (នឹង) អានដោយមិនមូលមាត់ រីឯ veux (ចង់) មូលមាត់។" }

@@ -18,7 +18,7 @@ body: |
   កិរិយាសព្ទដែលមាន **se** ទាំងអស់ក៏ប្រើ **être** ដែរ៖ **Il s'est levé**។
 
   ## ប្ដូរតាមប្រធាន
-  ក្រោយ **être** ទម្រង់អតីតប្ដូរដូចគុណនាម៖ **il est parti, elle est partie, ils sont partis, elles sont parties**។ កន្ទុយដែលថែមទាំងនេះមិនប្ដូរសំឡេងទេ។
+  ក្រោយ **être** ទម្រង់អតីតប្ដូរដូចគុណនាម៖ **il est parti, elle est partie, ils sont partis, elles sont parties**។ កន្ទុយដែលថែមទាំងនេះជាទូទៅមិនប្ដូរសំឡេងទេ ប៉ុន្តែក្នុង **elle est morte** យើងឮ **t**។
 
   ## ពេលមានកម្មបទ
   **Sortir, monter, descendre** និង **passer** ត្រឡប់ទៅប្រើ **avoir** ពេលមានកម្មបទផ្ទាល់៖ **Je suis sorti** (ខ្ញុំបានចេញ) ប៉ុន្តែ **J'ai sorti la moto** (ខ្ញុំបានបញ្ចេញម៉ូតូ)។

@@ -44,7 +44,7 @@ questions:
   - { id: 4, type: choice, prompt: "តើ «ខ្ញុំមិនបានឃើញគាត់ទេ» ថាម៉េច?", answer: "Je ne l'ai pas vu.", wrong: ["Je n'ai pas le vu.", "Je le n'ai pas vu.", "Je n'ai le pas vu."], why: "នៅ passé composé សព្វនាមនៅជាប់មុខ avoir។" }
   - { id: 5, type: typed, prompt: "សរសេរសព្វនាមជំនួស tes lunettes (វ៉ែនតា)។", text: "Tu cherches tes lunettes ? Oui, je ___ cherche.", answer: "les", why: "lunettes ជាពហុវចនៈ ដូច្នេះប្រើ les។" }
   - { id: 6, type: typed, prompt: "បំពេញ៖ «នាងមើលមកខ្ញុំ»។", text: "Elle ___ regarde.", answer: "me", why: "«ខ្ញុំ» ជាកម្មបទនៅមុខកិរិយាសព្ទ គឺ me។" }
-  - { id: 7, type: typed, prompt: "សរសេរសព្វនាមជំនួស le métro។", text: "Le métro ? Nous ___ prenons chaque jour.", answer: "le", why: "métro ជាភេទប្រុសឯកវចនៈ ដូច្នេះប្រើ le។" }
+  - { id: 7, type: typed, prompt: "សរសេរសព្វនាមជំនួស ce train។", text: "Ce train ? Nous ___ prenons chaque jour.", answer: "le", why: "train ជាភេទប្រុសឯកវចនៈ ដូច្នេះប្រើ le។" }
   - { id: 8, type: listen, prompt: "ស្ដាប់សព្វនាម។ តើអ្នកឮអ្វី?", answer: "Je les prends.", wrong: ["Je le prends.", "Je la prends.", "Je prends."], ipa: ["ʒə le pʁɑ̃", "ʒə lə pʁɑ̃", "ʒə la pʁɑ̃", "ʒə pʁɑ̃"], why: "les ប្រាប់ថាយករបស់ច្រើន។" }
   - { id: 9, type: listen, prompt: "តើគាត់រង់ចាំនរណា? ជ្រើសអ្វីដែលអ្នកឮ។", answer: "Il t'attend.", wrong: ["Il m'attend.", "Il nous attend.", "Il les attend."], ipa: ["il tatɑ̃", "il matɑ̃", "il nu z‿atɑ̃", "il le z‿atɑ̃"], why: "សំឡេង t នៅមុខ attend គឺ te៖ គាត់ចាំឯង។" }
   - { id: 10, type: choice, prompt: "បំពេញ៖ «សូមជួយខ្ញុំ»។", text: "Aidez-___, s'il vous plaît.", answer: "moi", wrong: ["me", "je", "mon"], why: "ក្រោយទម្រង់បញ្ជា me ក្លាយជា moi។" }

@@ -30,7 +30,7 @@ phrases:
   - { id: 5, fr: "Nous nous sommes mariés il y a dix ans.", km: "យើងបានរៀបការកាលពីដប់ឆ្នាំមុន។" }
   - { id: 6, fr: "Le train est parti il y a cinq minutes.", km: "រថភ្លើងបានចេញកាលពីប្រាំនាទីមុន។" }
   - { id: 7, fr: "Je reviendrai dans une semaine.", km: "មួយសប្ដាហ៍ទៀត ខ្ញុំនឹងត្រឡប់មកវិញ។" }
-  - { id: 8, fr: "Il a réparé la moto en une heure.", km: "គាត់ជួសជុលម៉ូតូហើយក្នុងពេលមួយម៉ោង។" }
+  - { id: 8, fr: "Il a réparé la moto en une heure.", km: "គាត់ជួសជុលម៉ូតូរួចក្នុងរយៈពេលមួយម៉ោង។" }
 questions:
   - { id: 1, type: choice, prompt: "បំពេញ៖ «ខ្ញុំធ្វើការនៅទីនេះបានប្រាំមួយខែហើយ»។", text: "Je travaille ici ___ six mois.", answer: "depuis", wrong: ["il y a", "dans", "en"], why: "ការងារនៅបន្តដល់ឥឡូវ ដូច្នេះប្រើ depuis។" }
   - { id: 2, type: choice, prompt: "បំពេញ៖ «ដប់នាទីទៀត រឿងចាប់ផ្ដើម»។", text: "Le film commence ___ dix minutes.", answer: "dans", wrong: ["depuis", "pendant", "il y a"], why: "«ទៀត» ដែលរាប់ពីឥឡូវទៅមុខ គឺ dans។" }

@@ -22,7 +22,7 @@ body: |
   ## កំហុសដែលជួបញឹកញាប់
   ក្នុងសំណួរ **qui** គឺ «នរណា» ប៉ុន្តែនៅទីនេះ ទាំង **qui** ទាំង **que** ប្រើបានសម្រាប់មនុស្ស និងរបស់។ ហើយខ្មែរអាចលុប «ដែល» ចោល («ម្ហូបម៉ែធ្វើ») តែបារាំងលុបមិនបានទេ។
 phrases:
-  - { id: 1, fr: "J'ai une amie qui habite à Marseille.", km: "ខ្ញុំមានមិត្តម្នាក់ដែលរស់នៅម៉ាសី។" }
+  - { id: 1, fr: "J'ai une amie qui habite à Marseille.", km: "ខ្ញុំមានមិត្តម្នាក់ដែលរស់នៅក្រុងម៉ាសី។" }
   - { id: 2, fr: "Prenez le train qui part à midi.", km: "សូមជិះរថភ្លើងដែលចេញនៅថ្ងៃត្រង់។" }
   - { id: 3, fr: "C'est un plat que ma mère prépare souvent.", km: "នេះជាម្ហូបដែលម្ដាយខ្ញុំធ្វើញឹកញាប់។" }
   - { id: 4, fr: "La personne que vous cherchez est absente.", km: "អ្នកដែលលោករក មិននៅទេ។" }

@@ -20,7 +20,7 @@ body: |
   **Pour que** (ដើម្បីឱ្យ) និង **avant que** (មុនពេល) ទាមទារ **subjonctif**។ រីឯ **parce que** និង **pendant que** ប្រើកាលធម្មតា។
 
   ## កំហុសដែលជួបញឹកញាប់
-  **Espérer** គឺ «សង្ឃឹមថា» ដូច្នេះប្រើកាលធម្មតា៖ **J'espère qu'il viendra**។ បើអ្នកចង់ និងអ្នកធ្វើជាមនុស្សតែមួយ ខ្មែរមិនប្រើ «ឱ្យ» ហើយបារាំងក៏មិនប្រើ **que** ដែរ៖ **Je veux partir**។
+  **Espérer** គឺ «សង្ឃឹមថា» ដូច្នេះប្រើកាលធម្មតា៖ **J'espère qu'il viendra**។ បើអ្នកដែលចង់ និងអ្នកដែលធ្វើ គឺជាមនុស្សតែម្នាក់ ខ្មែរមិនប្រើ «ឱ្យ» ហើយបារាំងក៏មិនប្រើ **que** ដែរ៖ **Je veux partir**។
 phrases:
   - { id: 1, fr: "Je sais qu'elle est occupée.", km: "ខ្ញុំដឹងថានាងរវល់។" }
   - { id: 2, fr: "Je voudrais que tu viennes avec moi.", km: "ខ្ញុំចង់ឱ្យឯងមកជាមួយខ្ញុំ។" }
@@ -36,8 +36,8 @@ questions:
   - { id: 3, type: choice, prompt: "មើលទម្រង់ fasses រួចជ្រើសដើមប្រយោគ។", text: "___ que tu fasses attention.", answer: "Je veux", wrong: ["Je sais", "Je vois", "Je suis sûr"], why: "ក្នុងចំណោមទាំងបួន មានតែ vouloir ទេដែលទាមទារ subjonctif។" }
   - { id: 4, type: choice, prompt: "តើ «ខ្ញុំចង់ចេញទៅ» ថាម៉េច?", answer: "Je veux partir.", wrong: ["Je veux que je pars.", "Je veux que partir.", "Je veux parte."], why: "ប្រធានតែមួយ ដូច្នេះប្រើទម្រង់ដើមដោយគ្មាន que។" }
   - { id: 5, type: typed, prompt: "សរសេរ as ឬ aies។", text: "Je crois que tu ___ raison.", answer: "as", why: "je crois que (ជឿថា) ក្នុងប្រយោគស្រប ប្រើកាលធម្មតា។" }
-  - { id: 6, type: typed, prompt: "បំពេញ៖ «ទូរសព្ទទៅគាត់ មុនពេលគាត់ចេញទៅ»។", text: "Appelle-le avant qu'il ___ (partir).", answer: "parte", accepted: ["ne parte"], why: "avant que ទាមទារ subjonctif ជានិច្ច។" }
+  - { id: 6, type: typed, prompt: "បំពេញ៖ «ទូរសព្ទទៅគាត់ មុនពេលគាត់ចេញទៅ»។", text: "Appelle-le avant qu'il ___ (partir).", answer: "parte", accepted: ["ne parte", "soit parti", "ne soit parti"], why: "avant que ទាមទារ subjonctif ជានិច្ច។" }
   - { id: 7, type: typed, prompt: "បំពេញ៖ «ខ្ញុំសប្បាយចិត្តដែលឯងនៅទីនេះ»។", text: "Je suis heureux que tu ___ (être) ici.", answer: "sois", why: "ក្រោយពាក្យប្រាប់អារម្មណ៍ ប្រើ subjonctif៖ tu sois។" }
   - { id: 8, type: listen, prompt: "«ថា» ឬ «ឱ្យ»? ជ្រើសអ្វីដែលអ្នកឮ។", answer: "Je veux qu'il dorme.", wrong: ["Je vois qu'il dort.", "Je sais qu'il dort.", "Je veux qu'elle dorme."], ipa: ["ʒə vø kil dɔʁm", "ʒə vwa kil dɔʁ", "ʒə sɛ kil dɔʁ", "ʒə vø kɛl dɔʁm"], why: "veux ទាមទារ subjonctif ដូច្នេះអ្នកឮ m នៅចុង dorme។" }
-  - { id: 9, type: listen, prompt: "តើអ្នកនិយាយប្រាកដទេ? ជ្រើសអ្វីដែលអ្នកឮ។", answer: "Je doute qu'elle vienne.", wrong: ["Je dis qu'elle vient.", "Je doute qu'il vienne.", "Je pense qu'elle vient."], ipa: ["ʒə dut kɛl vjɛn", "ʒə di kɛl vjɛ̃", "ʒə dut kil vjɛn", "ʒə pɑ̃s kɛl vjɛ̃"], why: "je doute ប្រាប់ការសង្ស័យ ហើយបន្តដោយ subjonctif vienne។" }
+  - { id: 9, type: listen, prompt: "ប្រាកដ ឬសង្ស័យ? ជ្រើសអ្វីដែលអ្នកឮ។", answer: "Je doute qu'elle vienne.", wrong: ["Je dis qu'elle vient.", "Je doute qu'il vienne.", "Je pense qu'elle vient."], ipa: ["ʒə dut kɛl vjɛn", "ʒə di kɛl vjɛ̃", "ʒə dut kil vjɛn", "ʒə pɑ̃s kɛl vjɛ̃"], why: "je doute ប្រាប់ការសង្ស័យ ហើយបន្តដោយ subjonctif vienne។" }
   - { id: 10, type: choice, prompt: "បំពេញ៖ «ខ្ញុំសង្ឃឹមថាស្អែកមេឃល្អ»។", text: "J'espère qu'il ___ beau demain.", answer: "fera", wrong: ["fasse", "faire", "faisait"], why: "j'espère que ប្រើកាលធម្មតា ហើយ demain ត្រូវនឹងអនាគតកាល។" }

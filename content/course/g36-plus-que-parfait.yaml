@@ -21,7 +21,7 @@ body: |
   - ជាមួយ **avoir** វាមិនដើរតាមប្រធានទេ៖ **Elle avait pris les photos**។
   - ប៉ុន្តែបើកម្មបទផ្ទាល់នៅមុខកិរិយាសព្ទ វាដើរតាមកម្មបទនោះ៖ **Elle les avait prises** និង **les photos qu'elle a prises**។
 
-  **Lui**, **leur** និង **en** មិននាំឱ្យថែមកន្ទុយទេ៖ **Je leur ai parlé**។
+  **Lui**, **leur** និង **en** មិននាំឱ្យថែមកន្ទុយទេ៖ **Je leur ai parlé**។ ពេល **se** ជាកម្មបទប្រយោល ក៏មិនថែមដែរ ទោះប្រើ **être** ក៏ដោយ៖ **Ils se sont téléphoné**។
 
   ## កំហុសដែលជួបញឹកញាប់
   បើប្រើ **passé composé** ទាំងពីរ លំដាប់រឿងនឹងប្រែ។ **Quand je suis arrivé, le train est parti** មានន័យថា ខ្ញុំទៅដល់សិន ទើបរថភ្លើងចេញ។

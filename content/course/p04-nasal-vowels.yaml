@@ -31,7 +31,7 @@ phrases:
   - { id: 10, fr: "bonne", km: "ល្អ ឬឆ្ងាញ់ (ភេទស្រី)", say: { "bonne": "bɔn" } }
   - { id: 11, fr: "Il est cambodgien.", km: "គាត់ជាបុរសខ្មែរ។", say: { "cambodgien": "kɑ̃bɔdʒjɛ̃" } }
   - { id: 12, fr: "Elle est cambodgienne.", km: "គាត់ជាស្ត្រីខ្មែរ។", say: { "cambodgienne": "kɑ̃bɔdʒjɛn" } }
-  - { id: 13, fr: "un bon vin blanc", km: "ស្រាទំពាំងបាយជូរសដ៏ឆ្ងាញ់" }
+  - { id: 13, fr: "un bon vin blanc", km: "ស្រាទំពាំងបាយជូរពណ៌សដ៏ឆ្ងាញ់" }
   - { id: 14, fr: "Les enfants ont faim.", km: "ក្មេងៗឃ្លាន។" }
 questions:
   - { id: 1, type: listen, prompt: "តើអ្នកឮពាក្យណា?", answer: "le vent", wrong: ["le vin", "le veau", "le vœu"], ipa: ["lə vɑ̃", "lə vɛ̃", "lə vo", "lə vø"], say: { "vent": "vɑ̃" }, why: "vent (ខ្យល់) ជាស្រៈច្រមុះដែលបើកមាត់ធំ។" }

@@ -9,7 +9,7 @@ body: |
   ## គល់អណ្ដាត
   សំឡេង **k** (សរសេរ **c**, **qu** ឬ **k**) ដូចព្យញ្ជនៈ ក ដោយគ្មានខ្យល់ផ្ទុះដូច ខ ទេ។ រីឯ **g** មិនមែនជា គ ទេ៖ បំពង់កត្រូវញ័រមុនពេលអណ្ដាតរបើក។ ចូរផ្ដើមពីសំឡេង ង រួចបញ្ចេញខ្យល់តាមមាត់វិញ។
 
-  | កមិនញ័រ | កញ័រ |
+  | បំពង់កមិនញ័រ | បំពង់កញ័រ |
   |---|---|
   | **la fin** | **le vin** |
   | **ils font** | **ils vont** |
@@ -42,5 +42,5 @@ questions:
   - { id: 6, type: choice, prompt: "តើពាក្យណាផ្ដើមដោយធ្មេញលើប៉ះបបូរមាត់ក្រោម?", answer: "vous", wrong: ["oui", "bon", "moi"], why: "v និង f ត្រូវការធ្មេញលើ និងបបូរមាត់ក្រោម។" }
   - { id: 7, type: choice, prompt: "តើពាក្យណាផ្ដើមដោយសំឡេង k?", answer: "qui", wrong: ["cinq", "chaud", "gris"], why: "qu អានជា k ហើយអក្សរ u មិនអានទេ។" }
   - { id: 8, type: choice, prompt: "តើក្នុងពាក្យណា អក្សរ g អានដូចក្នុង la gare?", answer: "la baguette", wrong: ["le village", "la montagne", "les gens"], why: "gu នៅមុខ e រក្សាសំឡេង g ហើយ u មិនអានទេ។" }
-  - { id: 9, type: typed, prompt: "សរសេរពាក្យ «ស្ថានីយរថភ្លើង»។", text: "Où est la ___ ?", answer: "gare", why: "la gare ផ្ដើមដោយ g រីឯ le car គឺឡានក្រុង។" }
+  - { id: 9, type: typed, prompt: "សរសេរពាក្យ «ស្ថានីយរថភ្លើង»។", text: "Où est la ___ ?", answer: "gare", accepted: ["gare ferroviaire"], why: "la gare ផ្ដើមដោយ g រីឯ le car គឺឡានក្រុង។" }
   - { id: 10, type: typed, prompt: "សរសេរ fin ឬ vin៖ «នេះជាទីបញ្ចប់នៃរឿង»។", text: "C'est la ___ du film.", answer: "fin", why: "«ទីបញ្ចប់» គឺ la fin ដែលផ្ដើមដោយ f។" }
