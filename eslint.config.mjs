@@ -22,7 +22,7 @@ function restrictPackages(...exempted) {
 }
 
 export default defineConfig([
-  { ignores: ["dist", "generated", "android", "ios", "test-results", "**/.expo"] },
+  { ignores: ["**/dist", "generated", "android", "ios", "test-results", "**/.expo"] },
   js.configs.recommended,
   {
     files: ["**/*.js"],

@@ -13,10 +13,10 @@ const ENTRIES_SQL = `
   SELECT json_array(${SUMMARY_ROW_SQL}, json_object(
     'ipa', ipa, 'plural', plural, 'feminine', feminine,
     'tags', json(tags), 'relatedIds', json(related_ids),
-    'examples', (
+    'examples', json((
       SELECT json_group_array(
         json_object('id', example.id, 'entryId', entry.id, 'fr', example.fr, 'km', example.km))
-      FROM example WHERE example.id BETWEEN first_example_id AND last_example_id)
+      FROM example WHERE example.id BETWEEN first_example_id AND last_example_id))
   )) AS item
   FROM json_each($ids) AS requested
   CROSS JOIN entry ON entry.id = requested.value
@@ -36,4 +36,13 @@ export async function getEntry(
   id: number,
 ): Promise<DictEntry | null> {
   return (await getEntries(database, [id])).at(0) ?? null;
+}
+
+// The first row of a ranked headword has its original rank as its id.
+const COMMON_ENTRY_IDS_SQL =
+  "SELECT id AS item FROM entry WHERE id <= 1200 AND pos IN ('n', 'v', 'adj')";
+
+/** Lists the most frequent nouns, verbs and adjectives. */
+export function listCommonEntryIds(database: DictionaryDatabase): Promise<number[]> {
+  return selectRows<number>(database, COMMON_ENTRY_IDS_SQL);
 }

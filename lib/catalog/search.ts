@@ -72,7 +72,7 @@ async function findHits(database: DictionaryDatabase, query: string): Promise<Sc
   return rows.map((row) => adjustScoreForAccents(parseHitRow(row), spelling));
 }
 
-/** Finds `hôpital` for `l'hôpital`. These hits rank no higher than inflected forms. */
+/** Finds `hôpital` for `l'hôpital`. These hits rank after the inflected forms. */
 async function findHitsWithoutFunctionWords(
   database: DictionaryDatabase,
   query: string,
@@ -83,7 +83,7 @@ async function findHitsWithoutFunctionWords(
   const hits = rankHits(await findHits(database, remainder));
   return hits.map((hit, index) => ({
     ...hit,
-    score: Math.max(hit.score, TIER.inflectedForm * TIER_SIZE + index),
+    score: Math.max(hit.score, TIER.wholeSense * TIER_SIZE - MAX_RESULTS + index),
   }));
 }
 

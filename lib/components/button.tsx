@@ -40,9 +40,10 @@ export function Button({
   icon,
   variant = "primary",
   isCompact,
+  lang,
   style,
   ...props
-}: BaseProps & { icon?: IconName; isCompact?: boolean }): ReactElement {
+}: BaseProps & { icon?: IconName; isCompact?: boolean; lang?: string }): ReactElement {
   const color = VARIANT_COLORS[variant].content;
   const surfaceStyle = useSurfaceStyle(variant, props.disabled);
   return (
@@ -53,6 +54,7 @@ export function Button({
     >
       {icon && <Icon name={icon} size={20} color={color} />}
       <AppText
+        lang={lang}
         font="bold"
         size={isCompact ? "small" : "body"}
         color={color}

@@ -44,6 +44,8 @@ const GLYPHS = {
   wrong: "close-circle",
   selected: "radiobox-marked",
   unselected: "radiobox-blank",
+  toggleOn: "toggle-switch",
+  toggleOff: "toggle-switch-off-outline",
   streak: "fire",
   review: "cards",
   locked: "lock-outline",

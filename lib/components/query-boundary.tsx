@@ -6,7 +6,7 @@ import { EmptyState } from "./empty-state";
 import { LoadingIndicator } from "./loading-indicator";
 import { ScrollContent } from "./screen";
 
-type Props<Data> = { query: DictionaryQuery<Data>; children: (data: Data) => ReactNode };
+type Props<Data> = { query: DictionaryQuery<Data>; children?: (data: Data) => ReactNode };
 
 /** Renders the data of a dictionary query, or its loading or error state. */
 export function QueryBoundary<Data>({ query, children }: Props<Data>): ReactNode {
@@ -27,6 +27,6 @@ export function QueryBoundary<Data>({ query, children }: Props<Data>): ReactNode
   return query.data === undefined ? (
     <LoadingIndicator label={t("dictionary.opening")} />
   ) : (
-    children(query.data)
+    children?.(query.data)
   );
 }

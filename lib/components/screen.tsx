@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement, ReactNode, Ref } from "react";
 import { useTranslation } from "react-i18next";
 import {
   KeyboardAvoidingView,
@@ -17,6 +17,7 @@ import { Heading } from "./text";
 
 type Props = {
   title?: string;
+  titleLang?: string;
   /** Replaces the back button. */
   leading?: ReactNode;
   actions?: ReactNode;
@@ -32,7 +33,14 @@ export function navigateBack(): void {
 }
 
 /** The wrapper of every screen: insets, keyboard avoidance, column width and the top row. */
-export function Screen({ title, leading, actions, isTab, children }: Props): ReactElement {
+export function Screen({
+  title,
+  titleLang,
+  leading,
+  actions,
+  isTab,
+  children,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
@@ -55,7 +63,12 @@ export function Screen({ title, leading, actions, isTab, children }: Props): Rea
             (!isTab && <RoundButton icon="back" label={t("common.back")} onPress={navigateBack} />)}
           <View style={layout.fill}>
             {title !== undefined && (
-              <Heading size={isTab ? "title" : "row"} color="text" maxFontSizeMultiplier={1.2}>
+              <Heading
+                lang={titleLang}
+                size={isTab ? "title" : "row"}
+                color="text"
+                maxFontSizeMultiplier={1.2}
+              >
                 {title}
               </Heading>
             )}
@@ -68,7 +81,10 @@ export function Screen({ title, leading, actions, isTab, children }: Props): Rea
   );
 }
 
-export function ScrollContent({ contentContainerStyle, ...props }: ScrollViewProps): ReactElement {
+export function ScrollContent({
+  contentContainerStyle,
+  ...props
+}: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
   return (
     <ScrollView
       tabIndex={0}

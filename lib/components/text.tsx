@@ -2,7 +2,12 @@ import type { ReactElement } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 import { usePalette } from "@/lib/contexts/palette";
 import type { ColorName } from "@/lib/theme/palettes";
-import { FONT_FAMILIES, FONT_SIZES, LINE_HEIGHT_RATIO } from "@/lib/theme/typography";
+import {
+  FONT_FAMILIES,
+  FONT_SIZES,
+  FRENCH_LINE_HEIGHT_RATIO,
+  LINE_HEIGHT_RATIO,
+} from "@/lib/theme/typography";
 
 export type InlineTextProps = TextProps & { color?: ColorName; font?: keyof typeof FONT_FAMILIES };
 export type AppTextProps = InlineTextProps & {
@@ -38,6 +43,7 @@ export function AppText({
   ...props
 }: AppTextProps): ReactElement {
   const fontSize = FONT_SIZES[size];
+  const lineHeightRatio = props.lang === "fr" ? FRENCH_LINE_HEIGHT_RATIO : LINE_HEIGHT_RATIO;
   return (
     <InlineText
       maxFontSizeMultiplier={MAX_SCALED_FONT_SIZE / fontSize}
@@ -45,7 +51,7 @@ export function AppText({
       color={color}
       font={font}
       style={[
-        { fontSize, lineHeight: Math.ceil(fontSize * LINE_HEIGHT_RATIO) },
+        { fontSize, lineHeight: Math.ceil(fontSize * lineHeightRatio) },
         styles.text,
         isCentered && styles.centered,
         style,

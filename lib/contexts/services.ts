@@ -4,6 +4,7 @@ import type { AudioServices } from "@/lib/audio/types";
 import type { BackendClients } from "@/lib/backend/clients";
 import type { DictionaryDatabase } from "@/lib/catalog/database";
 import type { AdSlot, ReminderScheduler, Sharing, TimePickerProps } from "@/lib/platform/types";
+import type { Settings } from "@/lib/storage/schema";
 
 /** Everything outside the app's own logic. The entry point injects the implementations. */
 export type Services = BackendClients &
@@ -13,6 +14,8 @@ export type Services = BackendClients &
     sharing: Sharing;
     reminders: ReminderScheduler;
     openSystemSettings: () => Promise<void>;
+    /** Applies the theme to system UI, such as the keyboard and the navigation bar. */
+    setSystemTheme: (theme: Settings["theme"]) => void;
     TimePicker: ComponentType<TimePickerProps>;
     adSlot?: AdSlot;
   };

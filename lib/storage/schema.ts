@@ -128,3 +128,7 @@ export function createEmptyLearnerData(): LearnerData {
     tutorUsage: null,
   };
 }
+
+export function toCardKey(source: Pick<ReviewCard, "sourceType" | "sourceId">): string {
+  return `${source.sourceType}:${source.sourceId}`;
+}

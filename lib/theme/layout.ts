@@ -3,6 +3,7 @@ import { MAX_COLUMN_WIDTH } from "./metrics";
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
+  grow: { flexGrow: 1 },
   shrink: { flexShrink: 1 },
   column: { width: "100%", maxWidth: MAX_COLUMN_WIDTH, alignSelf: "center" },
   stack: { gap: 8 },

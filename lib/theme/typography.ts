@@ -1,4 +1,4 @@
-import { Andika_400Regular } from "@expo-google-fonts/andika/400Regular";
+import { NotoSans_400Regular } from "@expo-google-fonts/noto-sans/400Regular";
 import { KantumruyPro_400Regular } from "@expo-google-fonts/kantumruy-pro/400Regular";
 import { KantumruyPro_400Regular_Italic } from "@expo-google-fonts/kantumruy-pro/400Regular_Italic";
 import { KantumruyPro_600SemiBold } from "@expo-google-fonts/kantumruy-pro/600SemiBold";
@@ -7,7 +7,7 @@ export const FONT_FAMILIES = {
   regular: "KantumruyPro",
   bold: "KantumruyProBold",
   italic: "KantumruyProItalic",
-  ipa: "Andika",
+  ipa: "NotoSans",
 };
 
 export const TEXT_FONT_ASSETS = {
@@ -16,9 +16,10 @@ export const TEXT_FONT_ASSETS = {
   [FONT_FAMILIES.italic]: KantumruyPro_400Regular_Italic,
 };
 
-export const IPA_FONT_ASSETS = { [FONT_FAMILIES.ipa]: Andika_400Regular };
+export const IPA_FONT_ASSETS = { [FONT_FAMILIES.ipa]: NotoSans_400Regular };
 
 export const FONT_SIZES = { caption: 12, small: 14, body: 16, row: 20, title: 22, display: 28 };
 
 /** Stacked Khmer subscripts and vowels are clipped at a lower ratio. */
 export const LINE_HEIGHT_RATIO = 1.7;
+export const FRENCH_LINE_HEIGHT_RATIO = 1.5;

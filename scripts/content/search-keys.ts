@@ -22,11 +22,15 @@ const SYNONYM_INDEX_PENALTY = 2;
 const QUALIFIER_PENALTY = 1;
 const REGISTER_PENALTY = 4;
 const SECONDARY_ROW_PENALTY = 4;
+// Khmer prepositions are often verbs as well (ទៅ), and a search for one means the verb.
+const PREPOSITION_PENALTY = 1;
 
 function listSynonyms(entry: LexiconEntry, senses: string[], isSecondaryRow: boolean): Synonym[] {
   const hasMarkedRegister = entry.tags.some((tag) => tag !== "plural" && tag !== "aspirated-h");
   const entryPenalty =
-    (hasMarkedRegister ? REGISTER_PENALTY : 0) + (isSecondaryRow ? SECONDARY_ROW_PENALTY : 0);
+    (hasMarkedRegister ? REGISTER_PENALTY : 0) +
+    (isSecondaryRow ? SECONDARY_ROW_PENALTY : 0) +
+    (entry.pos === "prep" ? PREPOSITION_PENALTY : 0);
   return senses.flatMap((sense, senseIndex) =>
     splitSynonyms(sense).map((text, synonymIndex) => {
       const penalty =

@@ -7,8 +7,12 @@ export type TsvRow = { fields: Record<string, string>; /** `file:line` */ locati
 
 type ParsedRecord = { record: Record<string, string>; info: { lines: number } };
 
+// The format has no quoting, but spreadsheets add it to some fields when they save.
+const QUOTED_FIELD = /^"(?:[^"]|"")*"$/;
+
 function normalizeField(value = ""): string {
-  return normalizeText(value).replaceAll("’", "'");
+  const unquoted = QUOTED_FIELD.test(value) ? value.slice(1, -1).replaceAll('""', '"') : value;
+  return normalizeText(unquoted).replaceAll("’", "'");
 }
 
 /** Reads a tab-separated file with a header. Missing trailing fields are read as "". */

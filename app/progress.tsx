@@ -1,0 +1,1 @@
+export { ProgressScreen as default } from "@/lib/features/progress/progress-screen";

@@ -1,0 +1,1 @@
+export { ReaderScreen as default } from "@/lib/features/reader/reader-screen";

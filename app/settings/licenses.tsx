@@ -1,0 +1,1 @@
+export { LicensesScreen as default } from "@/lib/features/about/licenses-screen";

@@ -1,0 +1,1 @@
+export { TutorScreen as default } from "@/lib/features/tutor/tutor-screen";

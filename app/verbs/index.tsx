@@ -1,0 +1,1 @@
+export { VerbListScreen as default } from "@/lib/features/verbs/verb-list-screen";

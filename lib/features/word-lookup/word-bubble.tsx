@@ -1,0 +1,127 @@
+import { useValue } from "@legendapp/state/react";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewStyle } from "react-native";
+import { createHeadwordUtterance } from "@/lib/audio/utterances";
+import type { DictionaryDatabase } from "@/lib/catalog/database";
+import { getEntries } from "@/lib/catalog/entries";
+import type { DictEntry, InflectedForm } from "@/lib/catalog/entry";
+import { findWordReadings } from "@/lib/catalog/readings";
+import { Button, RoundButton } from "@/lib/components/button";
+import { ModalLayer } from "@/lib/components/modal-layer";
+import { PlayButton } from "@/lib/components/playback-controls";
+import { QueryBoundary } from "@/lib/components/query-boundary";
+import { AppText } from "@/lib/components/text";
+import { usePalette } from "@/lib/contexts/palette";
+import { useDictionaryQuery } from "@/lib/hooks/use-dictionary-query";
+import { findFrenchWords } from "@/lib/language/french";
+import { layout } from "@/lib/theme/layout";
+import { openEntry } from "../dictionary/entry-row";
+import { GrammarLabel } from "../dictionary/grammar-label";
+import { Headword } from "../dictionary/headword";
+import { SaveCardButton } from "../review/save-card-button";
+import { type WordSelection, wordSelection$ } from "./word-selection";
+
+type EntryReading = { entry: DictEntry; matchedForm?: InflectedForm };
+
+const WORD_CLEARANCE = 24;
+const EDGE_CLEARANCE = 56;
+
+function closeBubble(): void {
+  wordSelection$.set(null);
+}
+
+async function loadReadings(
+  database: DictionaryDatabase,
+  { text, wordIndex }: WordSelection,
+): Promise<EntryReading[]> {
+  const readings = await findWordReadings(database, text, findFrenchWords(text), wordIndex);
+  const entries = await getEntries(
+    database,
+    readings.map(({ entry }) => entry.id),
+  );
+  return entries.map((entry, index) => ({ entry, matchedForm: readings[index].matchedForm }));
+}
+
+function ReadingRow({ entry, matchedForm }: EntryReading): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+
+  function openReading(): void {
+    closeBubble();
+    openEntry(entry.id);
+  }
+
+  return (
+    <View testID="reading" style={[styles.reading, { borderColor: palette.border }]}>
+      <View style={layout.row}>
+        <Headword entry={entry} style={layout.fill} />
+        <SaveCardButton isIconOnly source={{ sourceType: "entry", sourceId: String(entry.id) }} />
+        <PlayButton utterance={createHeadwordUtterance(entry)} />
+      </View>
+      <AppText lang="km">{entry.sensesKm.join("; ")}</AppText>
+      <View style={[layout.wrap, styles.footer]}>
+        <GrammarLabel entry={entry} matchedForm={matchedForm} />
+        <Button isCompact variant="plain" label={t("lookup.openEntry")} onPress={openReading} />
+      </View>
+    </View>
+  );
+}
+
+function WordBubble({ selection }: { selection: WordSelection }): ReactElement {
+  const { t } = useTranslation();
+  const { height } = useWindowDimensions();
+  const query = useDictionaryQuery(loadReadings, selection);
+  const word = findFrenchWords(selection.text)[selection.wordIndex].text;
+  const opensBelow = selection.pageY < height / 2;
+  const offset = (opensBelow ? selection.pageY : height - selection.pageY) + WORD_CLEARANCE;
+  const position: ViewStyle = opensBelow
+    ? { justifyContent: "flex-start", paddingTop: Math.max(offset, EDGE_CLEARANCE) }
+    : { justifyContent: "flex-end", paddingBottom: offset };
+
+  return (
+    <ModalLayer
+      label={word}
+      onDismiss={closeBubble}
+      overlayStyle={position}
+      maxHeight={height - offset - EDGE_CLEARANCE}
+    >
+      <View style={[layout.row, styles.header]}>
+        <AppText lang="fr" font="bold" color="accent" style={layout.fill}>
+          {word}
+        </AppText>
+        <RoundButton icon="close" label={t("common.close")} onPress={closeBubble} />
+      </View>
+      <QueryBoundary query={query}>
+        {(readings) => (
+          <ScrollView>
+            {readings.map((reading) => (
+              <ReadingRow key={reading.entry.id} {...reading} />
+            ))}
+            {readings.length === 0 && (
+              <AppText color="muted" style={layout.content}>
+                {t("lookup.notFound")}
+              </AppText>
+            )}
+          </ScrollView>
+        )}
+      </QueryBoundary>
+    </ModalLayer>
+  );
+}
+
+export function WordBubbleHost(): ReactElement | null {
+  const selection = useValue(wordSelection$);
+  return selection && <WordBubble selection={selection} />;
+}
+
+const styles = StyleSheet.create({
+  header: { paddingLeft: 16, paddingRight: 8 },
+  reading: {
+    paddingLeft: 16,
+    paddingRight: 8,
+    paddingTop: 8,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
+  footer: { justifyContent: "space-between", gap: 0 },
+});

@@ -1,0 +1,12 @@
+const { getDefaultConfig } = require("expo/metro-config");
+
+/** The bundler configuration of both the release project and the one in `dev/`. */
+exports.createMetroConfig = function createMetroConfig(projectRoot) {
+  const config = getDefaultConfig(projectRoot);
+  config.resolver.assetExts.push("pack", "wasm");
+  // A module is evaluated on first use, which keeps other screens' code out of startup.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+  });
+  return config;
+};

@@ -1,0 +1,63 @@
+import type { Page } from "@playwright/test";
+import { LearnerRepository } from "@/lib/storage/learner-repository";
+import { createEmptyLearnerData, type LearnerData, type Settings } from "@/lib/storage/schema";
+import { createMemoryStore } from "../support/builders";
+
+export type SeedData = Partial<Omit<LearnerData, "settings">> & { settings?: Partial<Settings> };
+
+/** Longer than the interval within which the app ignores a second press. */
+const PRESS_INTERVAL_MS = 400;
+
+/** Stores learner data before the first load. By default the learner is onboarded, in English. */
+export async function seedLearnerData(page: Page, seed: SeedData = {}) {
+  const empty = createEmptyLearnerData();
+  const values = new Map<string, string>();
+  const settings: Settings = {
+    ...empty.settings,
+    onboarded: true,
+    interfaceLang: "en",
+    ...seed.settings,
+  };
+  new LearnerRepository(createMemoryStore(values)).replaceData({ ...empty, ...seed, settings });
+  await page.addInitScript(
+    (entries) => {
+      if (sessionStorage.getItem("isSeeded")) return;
+      sessionStorage.setItem("isSeeded", "true");
+      for (const key of Object.keys(localStorage))
+        if (key.startsWith("learner\\")) localStorage.removeItem(key);
+      for (const [key, value] of entries) localStorage.setItem(`learner\\${key}`, value);
+    },
+    [...values],
+  );
+}
+
+export async function openApp(page: Page, path: string, seed?: SeedData) {
+  await seedLearnerData(page, seed);
+  await page.goto(path);
+  await page.getByRole("main").first().waitFor();
+}
+
+export async function readLearnerData(page: Page) {
+  const entries = await page.evaluate(() => Object.entries<string>(localStorage));
+  const values = new Map(entries.map(([key, value]) => [key.replace("learner\\", ""), value]));
+  return new LearnerRepository(createMemoryStore(values)).loadData(() => undefined);
+}
+
+/** Cuts off the backend but not the bundled assets, which a phone has on board. */
+export async function disconnectNetwork(page: Page) {
+  await page.route(/\/(translate|tutor|transcribe)$/, (route) => route.abort());
+  await page.evaluate(() => window.dispatchEvent(new Event("offline")));
+}
+
+export function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole("button", { name, exact: true });
+}
+
+export async function waitForPressGuard(page: Page) {
+  await page.waitForTimeout(PRESS_INTERVAL_MS);
+}
+
+export async function pressGuardedButton(page: Page, name: string | RegExp) {
+  await waitForPressGuard(page);
+  await getButton(page, name).click();
+}

@@ -1,0 +1,36 @@
+import type { KeyValueStore } from "@/lib/storage/key-value-store";
+import type { LearnerData, ReviewCard } from "@/lib/storage/schema";
+
+export function buildCard(overrides: Partial<ReviewCard> = {}): ReviewCard {
+  const sourceId = overrides.sourceId ?? "408";
+  return {
+    id: `card-${sourceId}`,
+    sourceType: "entry",
+    sourceId,
+    dueAt: 0,
+    intervalDays: 0,
+    ease: 2.5,
+    reps: 0,
+    lapses: 0,
+    ...overrides,
+  };
+}
+
+export function buildCardTable(...cards: ReviewCard[]): LearnerData["cards"] {
+  return Object.fromEntries(cards.map((card) => [`${card.sourceType}:${card.sourceId}`, card]));
+}
+
+export function buildMetDays(...dates: string[]): LearnerData["days"] {
+  return Object.fromEntries(
+    dates.map((date) => [date, { date, seconds: 300, goalMinutes: 5, goalMet: true }]),
+  );
+}
+
+export function createMemoryStore(values = new Map<string, string>()): KeyValueStore {
+  return {
+    getString: (key) => values.get(key),
+    set: (key, value) => void values.set(key, value as string),
+    remove: (key) => values.delete(key),
+    getAllKeys: () => [...values.keys()],
+  };
+}

@@ -1,0 +1,2 @@
+/** Defined by the environment of the "node" Jest project. */
+declare function setTimeZone(timeZone: string): void;
