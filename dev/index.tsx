@@ -10,4 +10,13 @@ import { createBrowserServices } from "./browser/services";
 const createServices = Platform.OS === "web" ? createBrowserServices : createPhoneServices;
 const services = { ...createServices(getAppConfig().backendUrl), adSlot: standInAdSlot };
 
-registerRootComponent(() => <AppRoot services={services} />);
+const benchmarkEngine =
+  Platform.OS === "web" && new URLSearchParams(location.search).get("searchBenchmark");
+
+if (benchmarkEngine) {
+  void import("./bench/search-page").then((page) =>
+    page.startSearchBenchmark(benchmarkEngine, services.dictionary),
+  );
+} else {
+  registerRootComponent(() => <AppRoot services={services} />);
+}

@@ -1,24 +1,14 @@
 import type { Page } from "@playwright/test";
 import { LearnerRepository } from "@/lib/storage/learner-repository";
-import { createEmptyLearnerData, type LearnerData, type Settings } from "@/lib/storage/schema";
-import { createMemoryStore } from "../support/builders";
-
-export type SeedData = Partial<Omit<LearnerData, "settings">> & { settings?: Partial<Settings> };
+import { buildLearnerData, createMemoryStore, type SeedData } from "../support/builders";
 
 /** Longer than the interval within which the app ignores a second press. */
 const PRESS_INTERVAL_MS = 400;
 
-/** Stores learner data before the first load. By default the learner is onboarded, in English. */
+/** Stores learner data before the first load. */
 export async function seedLearnerData(page: Page, seed: SeedData = {}) {
-  const empty = createEmptyLearnerData();
   const values = new Map<string, string>();
-  const settings: Settings = {
-    ...empty.settings,
-    onboarded: true,
-    interfaceLang: "en",
-    ...seed.settings,
-  };
-  new LearnerRepository(createMemoryStore(values)).replaceData({ ...empty, ...seed, settings });
+  new LearnerRepository(createMemoryStore(values)).replaceData(buildLearnerData(seed));
   await page.addInitScript(
     (entries) => {
       if (sessionStorage.getItem("isSeeded")) return;
@@ -60,4 +50,14 @@ export async function waitForPressGuard(page: Page) {
 export async function pressGuardedButton(page: Page, name: string | RegExp) {
   await waitForPressGuard(page);
   await getButton(page, name).click();
+}
+
+export async function readQuestionId(page: Page) {
+  const testId = await page.getByTestId(/^question-/).getAttribute("data-testid");
+  return testId!.replace("question-", "");
+}
+
+export async function submitAnswer(page: Page, text: string) {
+  await page.getByRole("textbox").fill(text);
+  await pressGuardedButton(page, "Check");
 }

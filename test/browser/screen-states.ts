@@ -3,14 +3,14 @@ import { createRange } from "@/lib/collections";
 import type { LearnerData } from "@/lib/storage/schema";
 import type en from "@/locales/en.json";
 import backupV1 from "../fixtures/backup-v1.json";
-import { buildMetDays } from "../support/builders";
-import { disconnectNetwork, getButton, type SeedData } from "./app-driver";
+import { buildLessonSeed, buildMetDays, type SeedData } from "../support/builders";
+import { disconnectNetwork, getButton } from "./app-driver";
 
 export type ScreenState = {
   name: string;
   path: string;
   seed?: SeedData;
-  prepare?: (page: Page, strings: typeof en) => Promise<unknown>;
+  prepareState?: (page: Page, strings: typeof en) => Promise<unknown>;
 };
 
 const { lessons, cards, history, starred, recentEntryIds } = backupV1.data as LearnerData;
@@ -28,25 +28,10 @@ const ACTIVE_LEARNER: SeedData = {
   days: buildMetDays(...recentDates),
 };
 
-export function seedLessonStep(lessonId: string, stepIndex: number, quizOutcomes = {}): SeedData {
-  return {
-    lessons: {
-      [lessonId]: {
-        lessonId,
-        status: "in_progress",
-        bestScore: 0,
-        stepIndex,
-        quizOutcomes,
-        updatedAt: 0,
-      },
-    },
-  };
-}
-
 /** Seeds the quiz of lesson g14 with every question answered except one. */
-function seedLastQuestion(questionNumber: number): SeedData {
+function buildLastQuestionSeed(questionNumber: number): SeedData {
   const answered = createRange(10).filter((index) => index + 1 !== questionNumber);
-  return seedLessonStep(
+  return buildLessonSeed(
     "g14",
     9,
     Object.fromEntries(
@@ -74,7 +59,7 @@ export const SCREEN_STATES: ScreenState[] = [
     name: "onboarding-reminder",
     path: "/",
     seed: { settings: { onboarded: false } },
-    async prepare(page, strings) {
+    async prepareState(page, strings) {
       for (let step = 0; step < 4; step++) await getButton(page, strings.common.next).click();
     },
   },
@@ -83,7 +68,7 @@ export const SCREEN_STATES: ScreenState[] = [
   {
     name: "translate",
     path: "/translate",
-    async prepare(page) {
+    async prepareState(page) {
       await typeAndWait(page, "សាលារៀន", "translation-output");
       await page.getByTestId("entry-row").first().waitFor();
     },
@@ -91,7 +76,7 @@ export const SCREEN_STATES: ScreenState[] = [
   {
     name: "translate-offline",
     path: "/translate",
-    async prepare(page, strings) {
+    async prepareState(page, strings) {
       await disconnectNetwork(page);
       await page.getByRole("textbox").fill("ស្ត្រី ខ្ញុំ ស៊ី ខ្ញុំចង់ទៅមន្ទីរពេទ្យ");
       await page.getByText(strings.translate.wordByWord).waitFor();
@@ -100,7 +85,7 @@ export const SCREEN_STATES: ScreenState[] = [
   {
     name: "translate-failed",
     path: "/translate",
-    async prepare(page, strings) {
+    async prepareState(page, strings) {
       await typeAndWait(page, "ទឹក", "translation-output");
       await page.getByRole("textbox").fill("ទឹក #fail");
       await getButton(page, strings.translate.retry).waitFor();
@@ -109,12 +94,12 @@ export const SCREEN_STATES: ScreenState[] = [
   {
     name: "translate-large",
     path: "/translate",
-    prepare: (page, strings) => submitText(page, "តើលោកមានទឹកទេ?", strings.translate.showLarge),
+    prepareState: (page, strings) => submitText(page, "តើលោកមានទឹកទេ?", strings.translate.showLarge),
   },
   {
     name: "microphone-denied",
     path: "/translate",
-    async prepare(page, strings) {
+    async prepareState(page, strings) {
       await getButton(page, strings.voiceInput.open).click();
       await page.getByRole("link", { name: strings.common.openSettings }).click({ trial: true });
     },
@@ -124,12 +109,12 @@ export const SCREEN_STATES: ScreenState[] = [
   {
     name: "dictionary",
     path: "/dictionary",
-    prepare: (page) => typeAndWait(page, "porte", "entry-row"),
+    prepareState: (page) => typeAndWait(page, "porte", "entry-row"),
   },
   {
     name: "dictionary-no-results",
     path: "/dictionary",
-    async prepare(page, strings) {
+    async prepareState(page, strings) {
       await page.getByRole("textbox").fill("zzzqqq");
       await page.getByText(strings.dictionary.noResults).waitFor();
     },
@@ -137,14 +122,14 @@ export const SCREEN_STATES: ScreenState[] = [
   {
     name: "entry",
     path: "/entry/3341",
-    prepare: (page) => page.getByRole("link", { name: "rizière" }).waitFor(),
+    prepareState: (page) => page.getByRole("link", { name: "rizière" }).waitFor(),
   },
   { name: "tutor-empty", path: "/tutor" },
-  { name: "tutor-offline", path: "/tutor", prepare: disconnectNetwork },
+  { name: "tutor-offline", path: "/tutor", prepareState: disconnectNetwork },
   {
     name: "tutor",
     path: "/tutor",
-    async prepare(page, strings) {
+    async prepareState(page, strings) {
       await submitText(page, "«école» ?", strings.tutor.send);
       await getButton(page, strings.common.copy).waitFor();
     },
@@ -152,7 +137,7 @@ export const SCREEN_STATES: ScreenState[] = [
   {
     name: "tutor-failed",
     path: "/tutor",
-    async prepare(page, strings) {
+    async prepareState(page, strings) {
       await submitText(page, "«école» #truncate", strings.tutor.send);
       await getButton(page, strings.common.retry).waitFor();
     },
@@ -161,7 +146,7 @@ export const SCREEN_STATES: ScreenState[] = [
   {
     name: "word-bubble",
     path: "/reader",
-    async prepare(page, strings) {
+    async prepareState(page, strings) {
       await submitText(page, LETTER, strings.reader.read);
       await page.getByText("séjour", { exact: true }).click();
       await page.getByTestId("reading").first().waitFor();
@@ -172,12 +157,12 @@ export const SCREEN_STATES: ScreenState[] = [
   { name: "numbers", path: "/section/numbers" },
   { name: "conversation-introduction", path: "/lesson/c07" },
   { name: "grammar-introduction", path: "/lesson/g14" },
-  { name: "phrase", path: "/lesson/c07", seed: seedLessonStep("c07", 2) },
+  { name: "phrase", path: "/lesson/c07", seed: buildLessonSeed("c07", 2) },
   {
     name: "pronunciation",
     path: "/lesson/c07",
-    seed: seedLessonStep("c07", 2),
-    async prepare(page, strings) {
+    seed: buildLessonSeed("c07", 2),
+    async prepareState(page, strings) {
       await getButton(page, strings.pronunciation.title).click();
       await getButton(page, strings.pronunciation.playModel).click({ trial: true });
     },
@@ -185,22 +170,22 @@ export const SCREEN_STATES: ScreenState[] = [
   {
     name: "quiz-choice",
     path: "/lesson/g14",
-    seed: seedLastQuestion(1),
-    prepare: (page) => getButton(page, "des").click(),
+    seed: buildLastQuestionSeed(1),
+    prepareState: (page) => getButton(page, "des").click(),
   },
-  { name: "quiz-typed", path: "/lesson/g14", seed: seedLastQuestion(6) },
+  { name: "quiz-typed", path: "/lesson/g14", seed: buildLastQuestionSeed(6) },
   {
     name: "quiz-typed-feedback",
     path: "/lesson/g14",
-    seed: seedLastQuestion(6),
-    prepare: (page, strings) => submitText(page, "de le", strings.round.check),
+    seed: buildLastQuestionSeed(6),
+    prepareState: (page, strings) => submitText(page, "de le", strings.round.check),
   },
-  { name: "quiz-listen", path: "/lesson/g14", seed: seedLastQuestion(9) },
+  { name: "quiz-listen", path: "/lesson/g14", seed: buildLastQuestionSeed(9) },
   {
     name: "quiz-result",
     path: "/lesson/g14",
-    seed: seedLastQuestion(9),
-    prepare: (page, strings) => getButton(page, strings.round.skip).click(),
+    seed: buildLastQuestionSeed(9),
+    prepareState: (page, strings) => getButton(page, strings.round.skip).click(),
   },
   { name: "verbs", path: "/verbs" },
   { name: "verb", path: "/verbs/se-lever" },
@@ -208,37 +193,37 @@ export const SCREEN_STATES: ScreenState[] = [
   {
     name: "drill",
     path: "/drill",
-    prepare: (page, strings) => getButton(page, strings.common.start).click(),
+    prepareState: (page, strings) => getButton(page, strings.common.start).click(),
   },
   { name: "review-empty", path: "/review" },
   {
     name: "review",
     path: "/review",
     seed: ACTIVE_LEARNER,
-    prepare: (page, strings) => getButton(page, strings.review.showAnswer).click(),
+    prepareState: (page, strings) => getButton(page, strings.review.showAnswer).click(),
   },
   { name: "practice", path: "/practice" },
   {
     name: "pairs",
     path: "/practice/pairs",
-    prepare: (page) => page.getByTestId("pair-km").first().click(),
+    prepareState: (page) => page.getByTestId("pair-km").first().click(),
   },
   {
     name: "word-order",
     path: "/practice/wordOrder",
-    prepare: (page) => page.getByTestId("option").first().click(),
+    prepareState: (page) => page.getByTestId("option").first().click(),
   },
   { name: "progress", path: "/progress", seed: ACTIVE_LEARNER },
   { name: "settings", path: "/settings" },
   {
     name: "settings-voice",
     path: "/settings",
-    prepare: (page, strings) => page.getByText(strings.settings.voice).click(),
+    prepareState: (page, strings) => page.getByText(strings.settings.voice).click(),
   },
   {
     name: "settings-reset",
     path: "/settings",
-    prepare: (page, strings) => getButton(page, strings.settings.resetProgress).click(),
+    prepareState: (page, strings) => getButton(page, strings.settings.resetProgress).click(),
   },
   { name: "privacy", path: "/settings/privacy" },
   { name: "about", path: "/settings/about" },

@@ -1,12 +1,11 @@
 import { MAX_RECORDING_BYTES } from "@/lib/backend/protocol";
-import type { Environment } from "@/server/config";
 import { startBackend } from "./model-server";
 
 const AUDIO = Uint8Array.from({ length: 50_000 }, (_, index) => index % 251);
 
 async function transcribeAudio(
   modelOutput: string,
-  { lang = "fr", audio = AUDIO, environment = {} as Environment } = {},
+  { lang = "fr", audio = AUDIO, environment = {} } = {},
 ) {
   const backend = await startBackend([modelOutput], environment);
   const body = new FormData();

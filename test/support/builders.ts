@@ -1,5 +1,38 @@
 import type { KeyValueStore } from "@/lib/storage/key-value-store";
-import type { LearnerData, ReviewCard } from "@/lib/storage/schema";
+import {
+  createEmptyLearnerData,
+  type LearnerData,
+  type ReviewCard,
+  type Settings,
+  toCardKey,
+} from "@/lib/storage/schema";
+
+export type SeedData = Partial<Omit<LearnerData, "settings">> & { settings?: Partial<Settings> };
+
+/** By default the learner is onboarded, with the interface in English. */
+export function buildLearnerData(seed: SeedData): LearnerData {
+  const empty = createEmptyLearnerData();
+  return {
+    ...empty,
+    ...seed,
+    settings: { ...empty.settings, onboarded: true, interfaceLang: "en", ...seed.settings },
+  };
+}
+
+export function buildLessonSeed(lessonId: string, stepIndex: number, quizOutcomes = {}): SeedData {
+  return {
+    lessons: {
+      [lessonId]: {
+        lessonId,
+        status: "in_progress",
+        bestScore: 0,
+        stepIndex,
+        quizOutcomes,
+        updatedAt: 0,
+      },
+    },
+  };
+}
 
 export function buildCard(overrides: Partial<ReviewCard> = {}): ReviewCard {
   const sourceId = overrides.sourceId ?? "408";
@@ -17,7 +50,7 @@ export function buildCard(overrides: Partial<ReviewCard> = {}): ReviewCard {
 }
 
 export function buildCardTable(...cards: ReviewCard[]): LearnerData["cards"] {
-  return Object.fromEntries(cards.map((card) => [`${card.sourceType}:${card.sourceId}`, card]));
+  return Object.fromEntries(cards.map((card) => [toCardKey(card), card]));
 }
 
 export function buildMetDays(...dates: string[]): LearnerData["days"] {

@@ -10,3 +10,7 @@ jest.mock("react-native-reanimated", () =>
   jest.requireActual<object>("react-native-reanimated/mock"),
 );
 jest.mock("expo-crypto", () => ({ randomUUID: () => mockRandomUuid() }));
+jest.mock("@gorhom/bottom-sheet", () => ({
+  __esModule: true,
+  ...jest.requireActual<object>("@gorhom/bottom-sheet/mock"),
+}));
