@@ -1,5 +1,5 @@
-import { type AudioPlayer, createAudioPlayer } from "expo-audio";
 import { getAvailableVoicesAsync, type Voice } from "expo-speech";
+import type { AudioPlayer } from "@/lib/audio/audio-platform";
 import type { Clip } from "@/lib/audio/clip";
 import { wrapInOgg } from "@/lib/audio/ogg-container";
 import { getPackAsset, listPackNames } from "@/lib/audio/pack-assets";
@@ -39,14 +39,12 @@ function ignoreAbortedPlay(event: PromiseRejectionEvent): void {
   }
 }
 
-/** A browser reports its position four times a second, which would skip short words. */
-function createPollingPlayer(): AudioPlayer {
-  const player = createAudioPlayer();
+function adaptPlayer(player: AudioPlayer): void {
+  // A browser reports its position four times a second, which would skip short words.
   setInterval(() => {
     if (player.playing) player.emit("playbackStatusUpdate", player.currentStatus);
   }, STATUS_INTERVAL_MS);
   window.addEventListener("unhandledrejection", ignoreAbortedPlay, { capture: true });
-  return player;
 }
 
 /** In a browser without voices, expo-speech waits forever for `voiceschanged`. */
@@ -62,7 +60,7 @@ export function createBrowserAudioServices(): AudioServices {
     listPackNames,
     readPackBytes: async (packName, offset, length) =>
       (await fetchPack(packName)).subarray(offset, offset + length),
-    createPlayer: createPollingPlayer,
+    onPlayerCreated: adaptPlayer,
     createClipUri,
     listVoices,
   });

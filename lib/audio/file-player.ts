@@ -1,5 +1,10 @@
-import type { AudioPlayer, AudioStatus } from "expo-audio";
+import { type AudioPlayer, type AudioStatus, createAudioPlayer } from "expo-audio";
 
+const PLAYER_OPTIONS = {
+  updateInterval: 30,
+  // Otherwise iOS deactivates the session 100 ms after a pause, which ends a recording begun since.
+  keepAudioSessionActive: true,
+};
 const STALL_TIMEOUT_MS = 5000;
 const END_TOLERANCE_SECONDS = 0.05;
 
@@ -16,9 +21,12 @@ export type FilePlayback = {
 
 /** Owns the app's one native player, since Android runs out of players at about 40. */
 export class FilePlayer {
+  private readonly player = createAudioPlayer(null, PLAYER_OPTIONS);
   private handleStatus: ((status: AudioStatus) => void) | null = null;
 
-  constructor(private readonly player: AudioPlayer) {
+  constructor(onPlayerCreated?: (player: AudioPlayer) => void) {
+    const { player } = this;
+    onPlayerCreated?.(player);
     player.addListener("playbackStatusUpdate", (status) => {
       if (this.handleStatus) this.handleStatus(status);
       // expo-audio resumes by itself after a call or a return to the foreground.
@@ -44,6 +52,8 @@ export class FilePlayer {
         if (outcome instanceof Error) reject(outcome);
         else resolve(outcome);
         player.pause();
+        // Silences the moment between an automatic resume and the pause that answers it.
+        player.muted = outcome === "interrupted";
       };
 
       function handleAbort(): void {
@@ -83,6 +93,7 @@ export class FilePlayer {
         if (uri !== null) player.replace({ uri });
         // iOS sets pitch correction on the current item, so this must follow `replace`.
         this.setRate(rate);
+        player.muted = false;
         player.play();
       } catch (error) {
         endPlayback(new Error(`Failed to start the player: ${String(error)}`));

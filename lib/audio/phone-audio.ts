@@ -1,4 +1,3 @@
-import { createAudioPlayer } from "expo-audio";
 import { Directory, File, Paths } from "expo-file-system";
 import { getAvailableVoicesAsync } from "expo-speech";
 import { Platform } from "react-native";
@@ -10,12 +9,6 @@ import { listPackNames } from "./pack-assets";
 import { readPackBytes } from "./phone-packs";
 import { createSpeechPlayer } from "./speech-player";
 import type { AudioServices } from "./types";
-
-const PLAYER_OPTIONS = {
-  updateInterval: 30,
-  // Otherwise iOS deactivates the session 100 ms after a pause, which ends a recording begun since.
-  keepAudioSessionActive: true,
-};
 
 let clipFileCount = 0;
 
@@ -43,7 +36,6 @@ export function createPhoneAudioServices(): AudioServices {
   const player = createSpeechPlayer({
     listPackNames,
     readPackBytes,
-    createPlayer: () => createAudioPlayer(null, PLAYER_OPTIONS),
     createClipUri: writeClipFile,
     listVoices: getAvailableVoicesAsync,
   });

@@ -27,7 +27,7 @@ export function createSpeechPlayer(platform: AudioPlatform): SpeechPlayer {
   let interruptedId: string | null = null;
 
   function getFilePlayer(): FilePlayer {
-    filePlayer ??= new FilePlayer(platform.createPlayer());
+    filePlayer ??= new FilePlayer(platform.onPlayerCreated);
     return filePlayer;
   }
 

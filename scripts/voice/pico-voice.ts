@@ -1,0 +1,35 @@
+import { execFile } from "node:child_process";
+import { randomUUID } from "node:crypto";
+import { readFileSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import { promisify } from "node:util";
+import { applyLowShelf } from "./low-shelf";
+import { formatPicoMarkup } from "./pico-markup";
+import type { Voice } from "./voice";
+import { decodeWav } from "./wav";
+
+// Pico's fricatives are 30 to 50 dB weaker than its vowels. Its own Android engine corrects that
+// with this filter, which pico2wave lacks.
+const SHELF_FREQUENCY_HZ = 1100;
+const SHELF_GAIN_DB = -18;
+
+export async function runPico(markup: string): Promise<Float32Array> {
+  const wavPath = path.join(tmpdir(), `spean-${randomUUID()}.wav`);
+  try {
+    await promisify(execFile)("pico2wave", ["-l", "fr-FR", "-w", wavPath, "--", markup]);
+    return applyLowShelf(decodeWav(readFileSync(wavPath)), SHELF_FREQUENCY_HZ, SHELF_GAIN_DB);
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).syscall !== "spawn pico2wave") throw error;
+    throw new Error("Cannot run pico2wave. Install libttspico-utils: see docs/audio.md", {
+      cause: error,
+    });
+  } finally {
+    rmSync(wavPath, { force: true });
+  }
+}
+
+export const picoVoice: Voice = {
+  id: "svox-pico-fr-FR-1",
+  synthesizeSpeech: (script) => runPico(formatPicoMarkup(script)),
+};
