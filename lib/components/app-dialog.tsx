@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { layout } from "@/lib/theme/layout";
 import { Button } from "./button";
 import { ModalLayer } from "./modal-layer";
@@ -25,7 +25,7 @@ export function AppDialog({ title, message, action, onDismiss, children }: Props
 
   return (
     <ModalLayer label={title} onDismiss={onDismiss}>
-      <ScrollView contentContainerStyle={styles.content}>
+      <View style={styles.content}>
         <Heading size="row" color="text">
           {title}
         </Heading>
@@ -45,7 +45,7 @@ export function AppDialog({ title, message, action, onDismiss, children }: Props
             />
           )}
         </View>
-      </ScrollView>
+      </View>
     </ModalLayer>
   );
 }

@@ -2,6 +2,7 @@ import * as DialogPrimitive from "@rn-primitives/dialog";
 import { type ReactElement, type ReactNode, useEffect } from "react";
 import {
   Keyboard,
+  ScrollView,
   type StyleProp,
   StyleSheet,
   useWindowDimensions,
@@ -45,7 +46,6 @@ export function ModalLayer({
     <DialogPrimitive.Root open onOpenChange={onDismiss} style={styles.anchor}>
       <DialogPrimitive.Portal>
         <DialogPrimitive.Overlay
-          accessible={false}
           style={StyleSheet.flatten([
             styles.overlay,
             { backgroundColor: palette.scrim },
@@ -54,7 +54,10 @@ export function ModalLayer({
         >
           <DialogPrimitive.Content aria-label={label}>
             <DialogPrimitive.Title style={styles.hidden}>{label}</DialogPrimitive.Title>
-            <View style={[styles.panel, panelStyle]}>{children}</View>
+            <ScrollView style={[styles.panel, panelStyle]}>
+              {/* Native scrolling is blocked while an ancestor of the list is the touch responder. */}
+              <View onStartShouldSetResponder={() => true}>{children}</View>
+            </ScrollView>
           </DialogPrimitive.Content>
         </DialogPrimitive.Overlay>
       </DialogPrimitive.Portal>
@@ -66,5 +69,5 @@ const styles = StyleSheet.create({
   anchor: { position: "absolute" },
   hidden: { display: "none" },
   overlay: { position: "absolute", inset: 0, alignItems: "center", justifyContent: "center" },
-  panel: { borderRadius: RADIUS.sheet, borderWidth: StyleSheet.hairlineWidth, overflow: "hidden" },
+  panel: { borderRadius: RADIUS.sheet, borderWidth: StyleSheet.hairlineWidth, flexGrow: 0 },
 });

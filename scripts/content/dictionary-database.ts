@@ -21,6 +21,7 @@ type InflectedEntry = SourceEntry & {
 const MAX_RANKED_KEYS = 120;
 
 const SCHEMA_SQL = `
+  PRAGMA page_size = 16384;
   PRAGMA journal_mode = OFF;
   PRAGMA cache_size = -200000;
   CREATE TABLE entry (id INTEGER PRIMARY KEY, headword TEXT, pos TEXT, gender TEXT, article TEXT,

@@ -13,8 +13,7 @@ export async function seedLearnerData(page: Page, seed: SeedData = {}) {
     (entries) => {
       if (sessionStorage.getItem("isSeeded")) return;
       sessionStorage.setItem("isSeeded", "true");
-      for (const key of Object.keys(localStorage))
-        if (key.startsWith("learner\\")) localStorage.removeItem(key);
+
       for (const [key, value] of entries) localStorage.setItem(`learner\\${key}`, value);
     },
     [...values],

@@ -1,4 +1,3 @@
-import { expect, type Page, test } from "@playwright/test";
 import { getLesson, getPhrase } from "@/lib/catalog/course";
 import { findFrenchWords } from "@/lib/language/french";
 import { spellNumber } from "@/lib/language/number-words";
@@ -12,6 +11,7 @@ import {
   readQuestionId,
   submitAnswer,
 } from "./app-driver";
+import { expect, type Page, test } from "./fixtures";
 import { expectAudioAfter, installPlaybackProbe, readHighlightEvents } from "./playback-probe";
 
 const PHRASE_WORDS = findFrenchWords(getPhrase("c01-9")!.fr).map(({ text }) => text);

@@ -1,5 +1,5 @@
-import { expect, test } from "@playwright/test";
 import { getButton, openApp } from "./app-driver";
+import { expect, test } from "./fixtures";
 
 test("acceptance 6: 'ecole' finds 'école' first, with its senses and IPA", async ({ page }) => {
   await openApp(page, "/dictionary");
@@ -22,7 +22,7 @@ test("a related word links to its entry", async ({ page }) => {
 
 test("an opened entry is listed in recent lookups", async ({ page }) => {
   await openApp(page, "/entry/408");
-  await getButton(page, "Save to review").waitFor();
+  await getButton(page, "Ask tutor").waitFor();
   await getButton(page, "Back").click();
   await page.getByRole("tab", { name: "Dictionary" }).click();
   await expect(page.getByTestId("entry-row")).toContainText("une école");

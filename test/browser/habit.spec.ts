@@ -1,4 +1,3 @@
-import { expect, type Page, test } from "@playwright/test";
 import km from "@/locales/km.json";
 import {
   buildCard,
@@ -8,6 +7,7 @@ import {
   type SeedData,
 } from "../support/builders";
 import { getButton, openApp, pressGuardedButton, readLearnerData } from "./app-driver";
+import { expect, type Page, test } from "./fixtures";
 
 const NOW = new Date("2027-01-08T19:00+07:00");
 const MINUTE_MS = 60_000;
@@ -30,8 +30,9 @@ async function studyFiveMinutes(page: Page, seed: SeedData) {
   await getButton(page, "Back").click();
 }
 
-async function advanceToReminderTime(page: Page) {
-  await page.clock.pauseAt(new Date("2027-01-08T20:00:01+07:00"));
+async function advanceToReminderTime(page: Page, date = "2027-01-08") {
+  await page.clock.pauseAt(new Date(`${date}T19:59:50+07:00`));
+  await page.clock.runFor(12_000);
 }
 
 test("onboarding stores the learner's choices and leads to Home", async ({ page }) => {
@@ -88,7 +89,7 @@ test("acceptance 12: the reminder skips a day whose goal is met", async ({ page 
   await studyFiveMinutes(page, { settings: { reminderOn: true } });
   await advanceToReminderTime(page);
   await expect(page.getByText("Time for French")).toBeHidden();
-  await page.clock.fastForward(DAY_MS);
+  await advanceToReminderTime(page, "2027-01-09");
   await expect(page.getByText("Time for French")).toBeVisible();
 });
 

@@ -1,8 +1,8 @@
-import { expect, type Page, test } from "@playwright/test";
 import type { LearnerData } from "@/lib/storage/schema";
 import backupV1 from "../fixtures/backup-v1.json";
 import { buildLearnerData } from "../support/builders";
 import { getButton, openApp, readLearnerData } from "./app-driver";
+import { expect, type Page, test } from "./fixtures";
 
 const DATA = buildLearnerData({ ...(backupV1.data as LearnerData), settings: {} });
 

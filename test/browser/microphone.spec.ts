@@ -1,6 +1,6 @@
-import { expect, type Page, test } from "@playwright/test";
 import { buildLessonSeed } from "../support/builders";
 import { getButton, openApp } from "./app-driver";
+import { expect, type Page, test } from "./fixtures";
 import { expectAudioAfter } from "./playback-probe";
 
 // Chromium's fake microphone emits beeps.

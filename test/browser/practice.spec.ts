@@ -1,9 +1,9 @@
-import { expect, type Page, test } from "@playwright/test";
 import { getLesson, getPhrase } from "@/lib/catalog/course";
 import { listVerbs } from "@/lib/catalog/verbs";
 import { conjugateVerb, FRENCH_TENSE_NAMES, TENSES } from "@/lib/language/conjugation";
 import { buildCard, buildCardTable, buildLessonSeed, buildMetDays } from "../support/builders";
 import { getButton, openApp, pressGuardedButton, submitAnswer } from "./app-driver";
+import { expect, type Page, test } from "./fixtures";
 
 const SCHOOL_CARD = { cards: buildCardTable(buildCard({ sourceId: "408" })) };
 

@@ -1,7 +1,7 @@
 import AxeBuilder from "@axe-core/playwright";
-import { expect, type Page, test } from "@playwright/test";
 import km from "@/locales/km.json";
 import { openApp } from "./app-driver";
+import { expect, type Page, test } from "./fixtures";
 import { SCREEN_STATES } from "./screen-states";
 
 const MIN_TARGET_SIZE = 44;

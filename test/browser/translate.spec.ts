@@ -1,5 +1,5 @@
-import { expect, test } from "@playwright/test";
 import { disconnectNetwork, getButton, openApp } from "./app-driver";
+import { expect, test } from "./fixtures";
 
 test.beforeEach(({ page }) => openApp(page, "/translate"));
 

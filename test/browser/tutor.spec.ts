@@ -1,5 +1,5 @@
-import { expect, type Page, test } from "@playwright/test";
 import { disconnectNetwork, getButton, openApp, readLearnerData } from "./app-driver";
+import { expect, type Page, test } from "./fixtures";
 
 async function askTutor(page: Page, question: string) {
   await openApp(page, "/tutor");

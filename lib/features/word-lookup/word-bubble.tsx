@@ -1,7 +1,7 @@
 import { useValue } from "@legendapp/state/react";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewStyle } from "react-native";
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from "react-native";
 import { createHeadwordUtterance } from "@/lib/audio/utterances";
 import type { DictionaryDatabase } from "@/lib/catalog/database";
 import { getEntries } from "@/lib/catalog/entries";
@@ -94,7 +94,7 @@ function WordBubble({ selection }: { selection: WordSelection }): ReactElement {
       </View>
       <QueryBoundary query={query}>
         {(readings) => (
-          <ScrollView>
+          <>
             {readings.map((reading) => (
               <ReadingRow key={reading.entry.id} {...reading} />
             ))}
@@ -103,7 +103,7 @@ function WordBubble({ selection }: { selection: WordSelection }): ReactElement {
                 {t("lookup.notFound")}
               </AppText>
             )}
-          </ScrollView>
+          </>
         )}
       </QueryBoundary>
     </ModalLayer>
