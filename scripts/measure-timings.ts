@@ -3,40 +3,13 @@ import { createRange } from "@/lib/collections";
 import { runScript } from "./run-script";
 import { AUDIO_DIRECTORY } from "./voice/config";
 import { readPatchedPack } from "./voice/pack-store";
-import { formatPicoWords } from "./voice/pico-markup";
-import { runPico } from "./voice/pico-voice";
-import { type ClipJob, planPacks } from "./voice/plan";
-import { SAMPLES_PER_MS } from "./voice/voice";
-import { findSpeechRange } from "./voice/waveform";
+import { planPacks } from "./voice/plan";
+import { probeWordStarts } from "./voice/volume-probe";
 
 const SENTENCE_COUNT = 100;
 const MIN_WORD_COUNT = 5;
 const TOLERANCE_MS = 80;
 const REQUIRED_SHARE = 0.9;
-
-/**
- * Finds word starts without the aligner. Pico says the sentence again with a lower volume from one
- * word on, and that word starts at the first sample that differs. The first word is not measured,
- * and the result is null for a word before which the markup changes the sentence's length.
- */
-async function measureWordStarts({ script, encoding }: ClipJob): Promise<(number | null)[]> {
-  const words = formatPicoWords(script);
-  const reference = await runPico(words.join(""));
-  const [speechStart] = findSpeechRange(reference);
-  return Promise.all(
-    createRange(words.length)
-      .slice(1)
-      .map(async (wordIndex) => {
-        const markup = `${words.slice(0, wordIndex).join("")}<volume level="20">${words.slice(wordIndex).join("")}`;
-        const attenuated = await runPico(markup);
-        const firstDifference = reference.findIndex(
-          (sample, index) => sample !== attenuated[index],
-        );
-        if (attenuated.length !== reference.length || firstDifference === -1) return null;
-        return (firstDifference - speechStart) / SAMPLES_PER_MS + encoding.marginMs;
-      }),
-  );
-}
 
 runScript(async () => {
   const sentences = planPacks("core").flatMap(({ packName, jobs }) =>
@@ -53,9 +26,10 @@ runScript(async () => {
     if (clip?.sourceHash !== job.sourceHash)
       throw new Error(`"${job.key}" is stale. Run: npm run voice -- --core`);
     const { wordTimings } = decodeClip(clip.record);
-    for (const [index, startMs] of (await measureWordStarts(job)).entries()) {
+    for (const [index, startMs] of (await probeWordStarts(job.script)).entries()) {
       if (startMs === null) unmeasuredCount++;
-      else errorsMs.push(Math.abs(startMs - wordTimings[index + 1].startMs));
+      else
+        errorsMs.push(Math.abs(startMs + job.encoding.marginMs - wordTimings[index + 1].startMs));
     }
   }
 

@@ -45,6 +45,8 @@ describe("findWordReadings", () => {
     ["Il va à l'école.", 3, "école n"],
     ["Deux pommes de terre.", 3, "pomme de terre n"],
     ["Il a un chat.", 1, "avoir v"],
+    ["Nous écrivons.", 1, "écrire v"],
+    ["Il est six heures.", 3, "heure n"],
   ])("in %s word %i is first read as %s", async (text, wordIndex, expected) => {
     expect((await listReadings(text, wordIndex))[0]).toBe(expected);
   });
@@ -79,6 +81,19 @@ test("getEntries returns complete entries in the requested order, without unknow
     { headword: "école", article: "une", plural: "écoles", examples: [{ id: 4080 }, { id: 4081 }] },
     { headword: "manger" },
   ]);
+});
+
+test.each([
+  ["œil", { plural: "yeux" }],
+  ["euro", { plural: "euros" }],
+  ["cheval", { plural: "chevaux" }],
+  ["riz", { plural: null }],
+  ["petit", { feminine: "petite" }],
+  ["vieux", { feminine: "vieille" }],
+  ["rapide", { feminine: null }],
+])("the entry of %s shows %j", async (headword, expected) => {
+  const [{ id }] = await findWordMatches(database, headword);
+  expect(await getEntries(database, [id])).toMatchObject([expected]);
 });
 
 describe("findSentence", () => {

@@ -1,3 +1,4 @@
+import type { Inflection } from "./entry";
 import type { SearchHit } from "./search";
 
 /** The spelling of a token, and the nearest tokens of its clause in text order. */
@@ -15,6 +16,9 @@ const DETERMINERS = createWordSet(
     "notre nos votre vos leur leurs quel quelle quels quelles chaque quelques plusieurs " +
     "deux trois quatre cinq six dix bon bonne petit petite grand grande premier première",
 );
+const PRENOMINAL_ADJECTIVES = createWordSet(
+  "ancien autre beau bon dernier grand gros jeune joli mauvais meilleur même nouveau petit premier prochain seul vieux",
+);
 const PREPOSITIONS = createWordSet("de d à en pour sans par avec dans sur");
 const AVOIR_FORMS = createWordSet(
   "ai as a avons avez ont avais avait avions aviez avaient avoir aurait",
@@ -28,7 +32,11 @@ const POSTVERBAL_CLITICS = createWordSet("moi toi ce ci là");
 const STRONG_EVIDENCE = 8;
 const WEAK_EVIDENCE = 2;
 const INFLECTION_PENALTY = 1;
-const LITERARY_FORM_PENALTY = 4;
+const RARE_INFLECTION_PENALTIES: Partial<Record<Inflection, number>> = {
+  simplePast: 4,
+  subjunctive: 4,
+  presentParticiple: 3,
+};
 
 /** True for the minor token of a compound such as `l'école` or `allez-vous`. */
 export function isClitic(spelling: string): boolean {
@@ -54,13 +62,15 @@ function computeContextEvidence({ entry, matchedForm }: SearchHit, context: Toke
   if (expectsVerb(context.before)) return entry.pos === "v" ? STRONG_EVIDENCE : 0;
   if (DETERMINERS.has(previous)) {
     if (entry.pos === "v") return 0;
-    const endsClause = context.after.length === 0 && entry.pos === "n";
-    return STRONG_EVIDENCE + (endsClause ? WEAK_EVIDENCE : 0);
+    const precedesNoun = PRENOMINAL_ADJECTIVES.has(entry.headword) && context.after.length > 0;
+    return STRONG_EVIDENCE + (entry.pos === (precedesNoun ? "adj" : "n") ? WEAK_EVIDENCE : 0);
   }
   if (AVOIR_FORMS.has(governor)) {
     return matchedForm?.inflection === "pastParticiple" ? WEAK_EVIDENCE : 0;
   }
   if (ETRE_FORMS.has(governor)) return entry.pos === "adj" ? WEAK_EVIDENCE / 2 : 0;
+  if (previous === "en" && matchedForm?.inflection === "presentParticiple")
+    return STRONG_EVIDENCE + WEAK_EVIDENCE;
   if (PREPOSITIONS.has(previous)) return entry.pos !== "v" || isInfinitive ? STRONG_EVIDENCE : 0;
   return 0;
 }
@@ -68,7 +78,8 @@ function computeContextEvidence({ entry, matchedForm }: SearchHit, context: Toke
 /** Estimates how unlikely `hit` is as the reading of a token. The lowest cost is listed first. */
 export function computeReadingCost(hit: SearchHit, context: TokenContext): number {
   const inflection = hit.matchedForm?.inflection;
-  const isLiterary = inflection === "simplePast" || inflection === "subjunctive";
-  const formPenalty = isLiterary ? LITERARY_FORM_PENALTY : inflection ? INFLECTION_PENALTY : 0;
+  const formPenalty = inflection
+    ? (RARE_INFLECTION_PENALTIES[inflection] ?? INFLECTION_PENALTY)
+    : 0;
   return Math.log(hit.entry.rank) + formPenalty - computeContextEvidence(hit, context);
 }

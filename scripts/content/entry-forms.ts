@@ -11,8 +11,8 @@ import type { WordInflector } from "./word-inflector";
 
 const ELIDING_WORD = /^(?:[cdjlmnst]e|la|(?:jus|lors|puis|quoi)?que|.* (?:de|que))$/;
 const REFLEXIVE_PRONOUNS_BY_ENDING: [RegExp, string[]][] = [
-  [/ons$/, ["nous "]],
-  [/ez$/, ["vous "]],
+  [/ons$/, ["nous nous "]],
+  [/ez$/, ["vous vous "]],
   [/[sx]$/, ["me ", "te "]],
   [/ai$/, ["me "]],
   [/e$/, ["me ", "se "]],
@@ -23,6 +23,8 @@ const REFLEXIVE_PRONOUNS_BY_ENDING: [RegExp, string[]][] = [
 const FUNCTION_WORD_FORMS = new Map<string, Partial<Record<Inflection, string>>>([
   ["ce", { variant: "cet" }],
   ["si", { elided: "s'" }],
+  ["cent", { plural: "cents" }],
+  ["demi", { feminine: "demie" }],
   ["leur", { plural: "leurs" }],
   ["aucun", { feminine: "aucune" }],
   ["chacun", { feminine: "chacune" }],
@@ -89,20 +91,24 @@ function inflectNoun(entry: LexiconEntry, inflectWord: WordInflector): Inflected
     (form) => form.inflection === "feminine" && form.text !== entry.headword,
   );
   if (!hasFeminine) return forms.map((form) => ({ ...form, inflection: "plural" }));
-  return forms.filter((form) => entry.gender !== "f" || form.inflection === "plural");
+  // For a feminine noun, another feminine form is an abbreviation or belongs to a homograph.
+  return entry.gender === "f" ? forms.filter((form) => form.inflection === "plural") : forms;
 }
 
 function inflectEntry(entry: LexiconEntry, inflectWord: WordInflector): InflectedForm[] {
   if (entry.pos === "n") return inflectNoun(entry, inflectWord);
   if (entry.pos === "adj") return inflectWord(entry.headword, "adj");
-  const isVerbal = entry.pos === "v" || entry.pos === "phrase";
-  const verbForms = isVerbal ? inflectVerb(entry.headword, inflectWord) : [];
-  return [...verbForms, ...inflectFunctionWord(entry.headword)];
+  return entry.pos === "v" || entry.pos === "phrase"
+    ? inflectVerb(entry.headword, inflectWord)
+    : [];
 }
 
 /** Lists the distinct inflected and elided spellings of an entry, without its headword. */
 export function listEntryForms(entry: LexiconEntry, inflectWord: WordInflector): InflectedForm[] {
-  const forms = inflectEntry(entry, inflectWord)
+  const forms = [
+    ...inflectEntry(entry, inflectWord),
+    ...(entry.pos === "n" ? [] : inflectFunctionWord(entry.headword)),
+  ]
     .filter((form) => form.text !== entry.headword)
     .sort((a, b) => INFLECTIONS.indexOf(a.inflection) - INFLECTIONS.indexOf(b.inflection));
   return dedupeBy(forms, (form) => form.text);
@@ -122,6 +128,6 @@ export function selectDisplayedForms(
   const isCountable = entry.article === "un" || entry.article === "une";
   return {
     plural: isCountable ? findForm("plural") : null,
-    feminine: entry.pos === "adj" ? findForm("feminine") : null,
+    feminine: entry.pos === "adj" && !entry.headword.endsWith("e") ? findForm("feminine") : null,
   };
 }

@@ -19,6 +19,17 @@ const VERB_INFLECTIONS: Record<string, Inflection | undefined> = {
   J: "simplePast",
 };
 
+/** Usual forms that Lefff lacks, or lists after a rare one. */
+const LEFFF_CORRECTIONS = new Map<string, InflectedForm>([
+  ["œil", { text: "yeux", inflection: "plural" }],
+  ["ciel", { text: "cieux", inflection: "plural" }],
+  ["monsieur", { text: "messieurs", inflection: "plural" }],
+  ["madame", { text: "mesdames", inflection: "plural" }],
+  ["mademoiselle", { text: "mesdemoiselles", inflection: "plural" }],
+  ["veuf", { text: "veuve", inflection: "feminine" }],
+  ["dû", { text: "due", inflection: "feminine" }],
+]);
+
 function parseInflection({ type, mode }: Analysis): Inflection | undefined {
   if (type === "v") return VERB_INFLECTIONS[mode[0]];
   if (mode.includes("fp")) return "femininePlural";
@@ -28,13 +39,31 @@ function parseInflection({ type, mode }: Analysis): Inflection | undefined {
   return type === "adj" ? "variant" : undefined;
 }
 
+/** Puts the usual spelling before a rare one (solos, soli), and adds a plural that Lefff lacks. */
+function completeNominalForms(
+  word: string,
+  wordClass: WordClass,
+  forms: InflectedForm[],
+): InflectedForm[] {
+  const hasPlural = forms.some(
+    ({ inflection }) => inflection === "plural" || inflection === "femininePlural",
+  );
+  const regularForms = inflectRegularWord(word, wordClass).filter(
+    (regular) =>
+      forms.some(({ text }) => text === regular.text) || (wordClass === "n" && !hasPlural),
+  );
+  const correction = LEFFF_CORRECTIONS.get(word);
+  return [...(correction ? [correction] : []), ...regularForms, ...forms];
+}
+
 /** Returns a function that lists the forms of a single word, from Lefff or by rule. */
 export async function loadWordInflector(): Promise<WordInflector> {
   const formsByLemma = new Map<string, InflectedForm[]>();
   for (const [text, analyses] of Object.entries((await loadLefff()).getLefffMlex())) {
     for (const analysis of analyses) {
       const wordClass = WORD_CLASSES[analysis.type];
-      if (!wordClass) continue;
+      const isAbbreviation = text.includes(".");
+      if (!wordClass || isAbbreviation) continue;
       const lemmaKey = `${wordClass}:${analysis.lemma}`;
       const forms = formsByLemma.get(lemmaKey) ?? [];
       formsByLemma.set(lemmaKey, forms);
@@ -46,7 +75,9 @@ export async function loadWordInflector(): Promise<WordInflector> {
   return (word, wordClass) => {
     const forms = formsByLemma.get(`${wordClass}:${word.replaceAll("œ", "oe")}`);
     if (!forms) return inflectRegularWord(word, wordClass);
-    if (!word.includes("œ")) return forms;
-    return forms.map((form) => ({ ...form, text: form.text.replaceAll("oe", "œ") }));
+    const spelledForms = word.includes("œ")
+      ? forms.map((form) => ({ ...form, text: form.text.replaceAll("oe", "œ") }))
+      : forms;
+    return wordClass === "v" ? spelledForms : completeNominalForms(word, wordClass, spelledForms);
   };
 }

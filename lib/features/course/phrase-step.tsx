@@ -19,7 +19,7 @@ import { usePlayAll } from "./use-play-all";
 type Props = { lesson: Lesson; stepIndex: number; onChangeStep: (stepIndex: number) => void };
 
 const MAX_DISPLAY_SIZE_LENGTH = 36;
-const MIN_TEXT_AND_CONTROLS_HEIGHT = 550;
+const MIN_TEXT_AND_CONTROLS_HEIGHT = 540;
 
 function PhraseCard({ lesson, phrase }: { lesson: Lesson; phrase: Phrase }): ReactElement {
   const utterance = createPhraseUtterance(phrase);

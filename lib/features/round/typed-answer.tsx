@@ -43,6 +43,7 @@ export function TypedAnswer({
           horizontal
           keyboardShouldPersistTaps="always"
           showsHorizontalScrollIndicator={false}
+          style={styles.keyRow}
           contentContainerStyle={styles.keys}
         >
           {ACCENTED_LETTERS.map((letter) => (
@@ -86,6 +87,8 @@ export function TypedAnswer({
 }
 
 const styles = StyleSheet.create({
-  keys: { gap: 4 },
+  // The row runs to the screen edge, so that a partly visible key shows that it scrolls.
+  keyRow: { marginHorizontal: -16 },
+  keys: { gap: 4, paddingHorizontal: 16 },
   key: { minWidth: 44, minHeight: 44, paddingVertical: 0 },
 });

@@ -62,7 +62,7 @@ export function SpokenText({
     state$.activeId.get() === utterance.id ? state$.wordIndex.get() : null,
   );
   return (
-    <AppText {...props}>
+    <AppText lang="fr" {...props}>
       <TappableWords text={utterance.text} highlightedIndex={highlightedIndex} />
     </AppText>
   );
