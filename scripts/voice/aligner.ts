@@ -6,11 +6,9 @@ import { approximateIpa } from "./pronunciation/approximate-ipa";
 import { splitElision } from "./pronunciation/elision";
 import { parsePhonemes } from "./pronunciation/phonemes";
 import { SAMPLE_RATE, SAMPLES_PER_MS, type Script, type WordPart } from "./voice";
-import { addSilence } from "./waveform";
 
-const PADDING_MS = 100;
 /** The model was trained on recordings, and fails on digital silence. */
-const NOISE_AMPLITUDE = 0.001;
+const NOISE_AMPLITUDE = 0.0002;
 /** Much wider than the default, because pruning can lose the only path through the words. */
 const BEAM = 1e-90;
 
@@ -72,7 +70,7 @@ function addNoise(samples: Float32Array): Float32Array {
 function decodeSegments(decoder: Decoder, words: string[], speech: Float32Array): Segment[] {
   decoder.set_align_text(words.join(" "));
   decoder.start();
-  decoder.process_audio(addNoise(addSilence(speech, PADDING_MS)), false, true);
+  decoder.process_audio(addNoise(speech), false, true);
   decoder.stop();
   const segments = (decoder.get_alignment().w ?? []).filter(({ t }) => !/^[<(]/.test(t));
   if (segments.length !== words.length) {
@@ -81,7 +79,7 @@ function decodeSegments(decoder: Decoder, words: string[], speech: Float32Array)
   return segments;
 }
 
-/** Finds each word of `script` in `speech`, which has no leading or trailing silence. */
+/** `speech` must be trimmed: the model would place a short first word in leading silence. */
 export async function alignWords(speech: Float32Array, script: Script): Promise<WordTiming[]> {
   const durationMs = Math.floor(speech.length / SAMPLES_PER_MS);
   if (script.words.length === 1) return [{ startMs: 0, endMs: durationMs }];
@@ -91,14 +89,16 @@ export async function alignWords(speech: Float32Array, script: Script): Promise<
     parts.flatMap((part) => toDictionaryWords(decoder, part)),
   );
   const segments = decodeSegments(decoder, groups.flat(), speech);
-  const toClipMs = (seconds: number): number => Math.round(seconds * 1000) - PADDING_MS;
   return groups.map((group, index) => {
     const wordSegments = segments.splice(0, group.length);
     const lastSegment = wordSegments[wordSegments.length - 1];
-    // The outer words tend to absorb the padding, so they take the limits of the sound instead.
+    // The model takes a weak first or last consonant for silence.
     return {
-      startMs: index === 0 ? 0 : toClipMs(wordSegments[0].b),
-      endMs: index === groups.length - 1 ? durationMs : toClipMs(lastSegment.b + lastSegment.d),
+      startMs: index === 0 ? 0 : Math.round(wordSegments[0].b * 1000),
+      endMs:
+        index === groups.length - 1
+          ? durationMs
+          : Math.round((lastSegment.b + lastSegment.d) * 1000),
     };
   });
 }

@@ -8,9 +8,9 @@ const ONSET = /(?:[pbkgfv][Rl]|[td]R|[^jwH])?[jwH]?$/;
 const UNSTRESSED_WORDS = parseWordSet(`
   un une le la les de du des à au aux en et se ces mon ton son mes tes ses nos vos leurs
   nous vous ils elles on dans sans sous`);
-/** Gives the last word the intonation of mid-phrase. Closing the tag would unmute its release. */
-const MUTED_CONTINUATION = ' <volume level="0">trente';
-/** Pico drops a tag between two words that it treats as one expression (est … la), unless a token intervenes. */
+/** A muted word keeps the sentence open, so that the pitch does not fall. A closed tag would click. */
+const MUTED_CONTINUATION = ' , <volume level="0">trente';
+/** Without it, Pico drops a tag between two words that it treats as one expression (est … la). */
 const SILENT_TOKEN = "\u200B";
 
 function splitSyllables(ipa: string): string[] {

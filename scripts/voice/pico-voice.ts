@@ -6,8 +6,10 @@ import path from "node:path";
 import { promisify } from "node:util";
 import { applyLowShelf } from "./low-shelf";
 import { formatPicoMarkup } from "./pico-markup";
-import type { Voice } from "./voice";
+import type { Script, Voice } from "./voice";
 import { decodeWav } from "./wav";
+import { addSilence, findSpeechRange, FRAME_MS } from "./waveform";
+import { boostWeakSounds } from "./weak-sound-boost";
 
 // Pico's fricatives are 30 to 50 dB weaker than its vowels. Its own Android engine corrects that
 // with this filter, which pico2wave lacks.
@@ -29,7 +31,12 @@ export async function runPico(markup: string): Promise<Float32Array> {
   }
 }
 
-export const picoVoice: Voice = {
-  id: "svox-pico-fr-FR-1",
-  synthesizeSpeech: (script) => runPico(formatPicoMarkup(script)),
-};
+async function synthesizeSpeech(script: Script): Promise<Float32Array> {
+  const samples = await runPico(formatPicoMarkup(script));
+  // A final t or f is still 40 dB below its vowel, too weak to tell "petite" from "petit".
+  // The boost follows the trim, so that it does not raise the noise in Pico's trailing silence.
+  const speech = boostWeakSounds(samples.subarray(...findSpeechRange(samples)));
+  return addSilence(speech, FRAME_MS);
+}
+
+export const picoVoice: Voice = { id: "svox-pico-fr-1", synthesizeSpeech };

@@ -46,7 +46,7 @@ export function createClipJob(line: SpokenLine, encoding: Encoding, context: Pla
   const script = prepareScript(line, context.vocabulary);
   const recordingPath = findRecording(context.recordings, line);
   const speaker = recordingPath ? hashBytes(readFileSync(recordingPath)) : context.voiceId;
-  const sourceHash = hashString(JSON.stringify([PIPELINE_VERSION, speaker, encoding, script]));
+  const sourceHash = hashString(JSON.stringify([PIPELINE_VERSION, speaker, script, encoding]));
   return { key: toClipKey(line), sourceHash, script, encoding, recordingPath };
 }
 

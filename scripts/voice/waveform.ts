@@ -1,7 +1,9 @@
 import { createRange, sumValues } from "@/lib/collections";
 import { SAMPLES_PER_MS } from "./voice";
 
-const FRAME_LENGTH = 10 * SAMPLES_PER_MS;
+export const FRAME_MS = 10;
+
+const FRAME_LENGTH = FRAME_MS * SAMPLES_PER_MS;
 /** Relative to the loudest frame. A higher threshold cuts off a final f, t or p. */
 const SILENCE_THRESHOLD_DB = -50;
 /** The limit to which background noise in a recording can raise that threshold. */

@@ -1,7 +1,7 @@
 import diff from "fast-diff";
 import type { WordPart } from "../voice";
 import { approximateIpa } from "./approximate-ipa";
-import { parsePhonemes, splitIpaWords } from "./phonemes";
+import { hasVowel, splitIpaWords } from "./phonemes";
 
 /** Puts the word boundaries of the spelling into IPA that lacks some: `tuta lœʁ`, `kaʁtəmɛʁ`. */
 function insertWordBoundaries(words: string[], ipa: string): string {
@@ -9,10 +9,6 @@ function insertWordBoundaries(words: string[], ipa: string): string {
     .map(([operation, text]) => (operation === diff.DELETE ? text.replace(/[^ ]/g, "") : text))
     .join("")
     .replace(/ (\u0303)/g, "$1 ");
-}
-
-function hasVowel(ipa: string): boolean {
-  return parsePhonemes(ipa).some(({ isVowel }) => isVowel);
 }
 
 /** Gives each word its share of the IPA of a whole line. Returns null if that is not possible. */

@@ -6,6 +6,7 @@ const PLURAL_DETERMINERS = parseWordSet(
   "les des aux ces mes tes ses nos vos leurs ceux deux trois cents",
 );
 const NEGATION = /^(?:ne|n'|sans|jamais)$/;
+const PREVERBAL_WORD = /^(?:[mtnl]e|[mtnl]'(?:en|y)?|la|les|lui|leur|nous|vous|en|y)$/;
 const SINGULAR_WORDS_IN_S = parseWordSet(`
   très plus moins pas sans jamais toujours parfois mais suis es êtes étais sois vous gros vieux mauvais
   temps pays fois corps prix cours repas`);
@@ -56,8 +57,7 @@ export function isUsedAsVerb({ word, previousWords }: WordContext): boolean {
       /[sx]$|^(?:[ns]e|[ns]'|qui)$/.test(previousWord) && !SINGULAR_WORDS_IN_S.has(previousWord)
     );
   }
-  // The first or second person, or an imperative.
-  return /^$|(?:^| )(?:je|tu)(?: (?:[mtnl]e|[mtnl]'(?:en|y)?|la|les|lui|leur|nous|vous|en|y))*$|^ne$/.test(
-    previousWords.join(" "),
-  );
+  const isImperative = previousWords.every((previous) => previous === "ne");
+  const subject = previousWords.findLast((previous) => !PREVERBAL_WORD.test(previous));
+  return isImperative || subject === "je" || subject === "tu";
 }

@@ -21,6 +21,10 @@ export function splitIpaWords(ipa: string): string[] {
   return ipa.split(/[ ‿]+/).filter((word) => word !== "");
 }
 
+export function hasVowel(ipa: string): boolean {
+  return [...ipa].some((symbol) => PHONEMES.get(symbol)?.isVowel);
+}
+
 /** Throws on a symbol that is not a French phoneme, which a synthesizer would silently skip. */
 export function parsePhonemes(ipa: string): Phoneme[] {
   return Array.from(ipa.matchAll(/[^ ‿.]\u0303?/gu), ([symbol]) => {

@@ -96,13 +96,9 @@ function pronounceSentence(
 /** Decides which words of a line are read from IPA, and with which liaisons. */
 export function prepareScript(line: SpokenLine, vocabulary: Vocabulary): Script {
   const tokens = tokenizeText(line.text);
-  const parts =
-    (line.ipa === undefined
-      ? null
-      : distributeIpa(
-          tokens.map(({ text }) => text),
-          line.ipa,
-        )) ?? pronounceSentence(tokens, line, vocabulary);
+  const wordTexts = tokens.map(({ text }) => text);
+  const partsFromIpa = line.ipa === undefined ? null : distributeIpa(wordTexts, line.ipa);
+  const parts = partsFromIpa ?? pronounceSentence(tokens, line, vocabulary);
   return {
     words: tokens.map(({ separator }, index) => ({ parts: parts[index], separator })),
     isContinued: line.isContinued ?? false,
