@@ -12,7 +12,7 @@ const config: ExpoConfig = {
   userInterfaceStyle,
   extra,
   platforms: ["android", "ios", "web"],
-  web: { output: "single", lang: "km", favicon: "../assets/icons/icon.png" },
+  web: { output: "single", favicon: "../assets/icons/icon.png" },
 };
 
 export default config;

@@ -1,4 +1,8 @@
 const path = require("node:path");
 const { createMetroConfig } = require("../metro.shared");
 
-module.exports = { ...createMetroConfig(__dirname), watchFolders: [path.dirname(__dirname)] };
+const config = createMetroConfig(__dirname);
+config.watchFolders = [path.dirname(__dirname)];
+config.resolver.assetExts.push("wasm");
+
+module.exports = config;

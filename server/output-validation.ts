@@ -3,14 +3,17 @@ import {
   type SpokenLanguage,
   type TranslateRequest,
 } from "@/lib/backend/protocol";
-import { countKhmerLetters, countLatinLetters } from "@/lib/language/khmer";
+import { countKhmerLetters, countLatinLetters, isMostlyKhmer } from "@/lib/language/khmer";
 import { toSearchKey } from "@/lib/language/search-key";
 import { containsReasoningMarkup } from "./reasoning-filter";
 
-const FOREIGN_LETTER = /[^\p{Script=Latin}\p{Script=Khmer}\p{Script=Common}\p{Script=Inherited}]/gu;
+// The Greek letters occur in IPA and in units.
+const FOREIGN_LETTER =
+  /[^\p{Script=Latin}\p{Script=Khmer}\p{Script=Common}\p{Script=Inherited}βθμχ]/gu;
+const WRAPPER_START = /^(?:\{|```)/;
 const REPEATED_SYLLABLE = /(\p{L}.{0,7}?)\1{7,}/su;
 const REPEATED_PHRASE = /(\p{L}.{7,99}?)\1{3,}/su;
-const KHMER_QUESTION = /^តើ|(?:ទេ|ឬ|នៅ|អ្វី|ណា|ប៉ុន្មាន|ម្ដេច|ម្តេច|ដែរ)$/;
+const KHMER_QUESTION = /^(?:តើ|ហេតុ)|(?:ទេ|ឬ|នៅ|អ្វី|ណា|ប៉ុន្មាន|ម្ដេច|ម្តេច|ដែរ)[។\s]*$/;
 const MAX_LENGTH_RATIO = 5;
 const LENGTH_ALLOWANCE = 80;
 
@@ -30,15 +33,23 @@ export function findCharacterDefect(output: string, input: string): Defect {
     : null;
 }
 
+/** Words copied from the input, such as names and quotations, are not counted. */
+function isInTargetScript(output: string, { direction, text }: TranslateRequest): boolean {
+  const newText = output.replace(/\p{Script=Latin}+|\p{Script=Khmer}+/gu, (word) =>
+    text.includes(word) ? "" : word,
+  );
+  if (direction === "fr_km") return isMostlyKhmer(newText);
+  return countKhmerLetters(newText) === 0 && !isMostlyKhmer(output) && /[\p{L}\d]/u.test(output);
+}
+
 export function findTranslationDefect(
   output: string,
   { direction, text }: TranslateRequest,
 ): Defect {
   if (output === "") return "empty text";
   if (toSearchKey(output) === toSearchKey(text)) return "echo of the input";
-  const hasKhmer = countKhmerLetters(output) > 0;
-  const isTargetScript = direction === "fr_km" ? hasKhmer : !hasKhmer && /[\p{L}\d]/u.test(output);
-  if (!isTargetScript) return "not in the target language";
+  if (WRAPPER_START.test(output) && !WRAPPER_START.test(text)) return "JSON or code block";
+  if (!isInTargetScript(output, { direction, text })) return "not in the target language";
   if (text.endsWith("?") && !output.includes("?") && !KHMER_QUESTION.test(output)) {
     return "a question was answered instead of translated";
   }

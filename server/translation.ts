@@ -17,19 +17,17 @@ import { removeReasoning } from "./reasoning-filter";
 
 const MAX_GLOSSARY_WORDS = 16;
 
-/** Answers from the dictionary when the whole input is one headword or one Khmer sense. */
+/** Answers from the dictionary when the input is its likeliest entry's headword or main sense. */
 function translateSingleWord(
   { direction, text }: TranslateRequest,
   words: GlossedWord[],
 ): string | undefined {
-  if (words.length !== 1 || text.includes("?")) return undefined;
-  const [word] = words;
-  if (direction === "km_fr") {
-    const isWholeInput = toKhmerKey(word.text) === toKhmerKey(text) && !/[a-z]/i.test(text);
-    return isWholeInput ? word.entries.at(0)?.headword : undefined;
-  }
-  const entry = word.entries.find(({ headword }) => toLatinKey(headword) === toLatinKey(text));
-  return entry && splitSynonyms(entry.sensesKm[0]).at(0);
+  const entry = words.length === 1 && !text.includes("?") ? words[0].entries.at(0) : undefined;
+  if (!entry) return undefined;
+  const synonyms = splitSynonyms(entry.sensesKm[0]);
+  if (direction === "km_fr")
+    return synonyms.map(toKhmerKey).includes(toKhmerKey(text)) ? entry.headword : undefined;
+  return toLatinKey(entry.headword) === toLatinKey(text) ? synonyms.at(0) : undefined;
 }
 
 /** Keeps the rarest words, which the model is the least likely to know. */

@@ -1,17 +1,21 @@
 import type { TutorLanguage, TutorRequest } from "@/lib/backend/protocol";
-import { countKhmerLetters, countLatinLetters } from "@/lib/language/khmer";
+import { countKhmerLetters, countLatinLetters, isMostlyKhmer } from "@/lib/language/khmer";
 import { InvalidOutputError } from "./api-error";
 import type { Dependencies } from "./dependencies";
 import { findAnswerChunkDefect, hasRepetition } from "./output-validation";
 import { removeReasoning } from "./reasoning-filter";
 import { buildTutorTask } from "./tutor-grounding";
 
-const MIN_OPENING_LETTERS = 12;
+const MIN_OPENING_LETTERS = 24;
 const MAX_OPENING_LENGTH = 1200;
 const FINAL_REPETITION_WINDOW = 400;
+const QUOTED_OR_BOLD_TEXT = /\*\*[^*]*(?:\*\*|$)|«[^»]*(?:»|$)|["“][^"”]*(?:["”]|$)/g;
 
-function countLetters(text: string, language: TutorLanguage): number {
-  return language === "km" ? countKhmerLetters(text) : countLatinLetters(text);
+/** Counts the letters of the explanation, without its examples; 0 if it is in another script. */
+function countProseLetters(answer: string, language: TutorLanguage): number {
+  const prose = answer.replace(QUOTED_OR_BOLD_TEXT, "");
+  if (isMostlyKhmer(prose) !== (language === "km")) return 0;
+  return language === "km" ? countKhmerLetters(prose) : countLatinLetters(prose);
 }
 
 /**
@@ -32,7 +36,7 @@ async function* validateAnswer(
 
     const isOpeningValid =
       yieldedLength > 0 ||
-      (countLetters(answer, request.lang) >= MIN_OPENING_LETTERS &&
+      (countProseLetters(answer, request.lang) >= MIN_OPENING_LETTERS &&
         !question.startsWith(answer.trim()));
     if (isOpeningValid) {
       yield answer.slice(yieldedLength);
@@ -42,7 +46,7 @@ async function* validateAnswer(
     }
   }
 
-  if (countLetters(answer, request.lang) === 0)
+  if (yieldedLength === 0 && countProseLetters(answer, request.lang) === 0)
     throw new InvalidOutputError("not in the requested language");
   if (answer.trim() === question) throw new InvalidOutputError("echo of the input");
   if (hasRepetition(answer.slice(-FINAL_REPETITION_WINDOW)))

@@ -1,7 +1,6 @@
 import * as DialogPrimitive from "@rn-primitives/dialog";
-import { type ReactElement, type ReactNode, useEffect } from "react";
+import { type ReactElement, type ReactNode } from "react";
 import {
-  Keyboard,
   ScrollView,
   type StyleProp,
   StyleSheet,
@@ -10,6 +9,7 @@ import {
   type ViewStyle,
 } from "react-native";
 import { usePalette } from "@/lib/contexts/palette";
+import { useModalPresence } from "@/lib/hooks/use-modal-presence";
 import { RADIUS } from "@/lib/theme/metrics";
 
 type Props = {
@@ -40,7 +40,7 @@ export function ModalLayer({
     backgroundColor: palette.card,
     borderColor: palette.border,
   };
-  useEffect(() => Keyboard.dismiss(), []);
+  useModalPresence();
 
   return (
     <DialogPrimitive.Root open onOpenChange={onDismiss} style={styles.anchor}>
@@ -53,7 +53,6 @@ export function ModalLayer({
           ])}
         >
           <DialogPrimitive.Content aria-label={label}>
-            <DialogPrimitive.Title style={styles.hidden}>{label}</DialogPrimitive.Title>
             <ScrollView style={[styles.panel, panelStyle]}>
               {/* Native scrolling is blocked while an ancestor of the list is the touch responder. */}
               <View onStartShouldSetResponder={() => true}>{children}</View>
@@ -67,7 +66,7 @@ export function ModalLayer({
 
 const styles = StyleSheet.create({
   anchor: { position: "absolute" },
-  hidden: { display: "none" },
+
   overlay: { position: "absolute", inset: 0, alignItems: "center", justifyContent: "center" },
   panel: { borderRadius: RADIUS.sheet, borderWidth: StyleSheet.hairlineWidth, flexGrow: 0 },
 });

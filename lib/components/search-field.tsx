@@ -11,7 +11,7 @@ type Props = { label: string; query: string; onChangeQuery: (query: string) => v
 export function SearchField({ label, query, onChangeQuery }: Props): ReactElement {
   const { t } = useTranslation();
   return (
-    <View style={layout.dock}>
+    <View style={layout.footer}>
       <FieldPill>
         <Icon name="search" color="muted" />
         <TextField

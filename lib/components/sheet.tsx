@@ -4,13 +4,14 @@ import BottomSheet, {
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
 import { Portal } from "@rn-primitives/portal";
-import { type ReactElement, type ReactNode, useEffect, useId } from "react";
+import { type ReactElement, type ReactNode, useId } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { usePalette } from "@/lib/contexts/palette";
 import { useHardwareBack } from "@/lib/hooks/use-hardware-back";
+import { useModalPresence } from "@/lib/hooks/use-modal-presence";
 import { layout } from "@/lib/theme/layout";
 import { RADIUS } from "@/lib/theme/metrics";
 import { RoundButton } from "./button";
@@ -37,7 +38,7 @@ export function Sheet({ title, onDismiss, children }: Props): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   useHardwareBack(onDismiss);
-  useEffect(() => Keyboard.dismiss(), []);
+  useModalPresence();
 
   return (
     <Portal name={useId()}>

@@ -44,8 +44,6 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
     fontFamily: FONT_FAMILIES.regular,
     fontSize: FONT_SIZE,
-    outlineWidth: 0,
-    outlineStyle: "solid",
   },
   // iOS misaligns a single-line input that has a line height.
   multiline: { lineHeight: FONT_SIZE * LINE_HEIGHT_RATIO, textAlignVertical: "top" },

@@ -5,15 +5,26 @@ import {
   type NetworkState,
   NetworkStateType,
 } from "expo-network";
-import { AppState } from "react-native";
+import { AppState, Platform } from "react-native";
 import { logError } from "@/lib/log";
+
+const ANDROID_10_API_LEVEL = 29;
+
+/** Before Android 10, expo-network reports the absence of a network as UNKNOWN. */
+function isDisconnected({ type, isInternetReachable }: NetworkState): boolean {
+  const isLegacyAndroid = Platform.OS === "android" && Platform.Version < ANDROID_10_API_LEVEL;
+  return (
+    type === NetworkStateType.NONE ||
+    (isLegacyAndroid && type === NetworkStateType.UNKNOWN && !isInternetReachable)
+  );
+}
 
 /** Reports offline only when the system is certain that there is no network. */
 export function observeOnlineState(): Observable<boolean> {
   const isOnline$ = observable(true);
 
   function applyState(state: NetworkState): void {
-    isOnline$.set(state.type !== NetworkStateType.NONE);
+    isOnline$.set(!isDisconnected(state));
   }
 
   function refreshState(): void {

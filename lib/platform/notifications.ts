@@ -4,6 +4,17 @@ import type { ReminderScheduler } from "./types";
 
 const CHANNEL_ID = "daily-reminder";
 
+// Without a handler, a notification that arrives while the app is open is not shown.
+Notifications.setNotificationHandler({
+  handleNotification: () =>
+    Promise.resolve({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: false,
+      shouldSetBadge: false,
+    }),
+});
+
 async function createChannel(name: string): Promise<void> {
   if (Platform.OS !== "android") return;
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {

@@ -19,19 +19,27 @@ export const learnerData$ = observable<LearnerData>(
 
 export const settings$ = learnerData$.settings;
 
+function runSave(saveChanges: () => void): void {
+  try {
+    saveChanges();
+  } catch (error) {
+    logError("Failed to save learner data", error);
+    storageProblem$.set("saveFailed");
+  }
+}
+
+export function retryFailedSaves(): void {
+  runSave(() => repository.retryFailedSaves());
+}
+
 for (const table of TABLE_NAMES) {
   (learnerData$[table] as Observable<unknown>).onChange(({ value, changes }) => {
     const isRowChange = changes.every(({ path }) => path.length > 0);
-    try {
-      repository.saveTable(
-        table,
-        value,
-        isRowChange ? changes.map(({ path }) => path[0]) : undefined,
-      );
-    } catch (error) {
-      logError(`Failed to save table "${table}"`, error);
-      storageProblem$.set("saveFailed");
-    }
+    const changedRowKeys = isRowChange ? changes.map(({ path }) => path[0]) : undefined;
+    runSave(() => {
+      repository.saveTable(table, value, changedRowKeys);
+      repository.retryFailedSaves();
+    });
   });
 }
 

@@ -61,6 +61,17 @@ test("emptying a sharded table removes its loaded rows", () => {
   expect(loadData(store).cards).toEqual({});
 });
 
+test("a row whose save failed is written by the retry", () => {
+  const store = createMemoryStore();
+  const repository = new LearnerRepository(store);
+  jest.spyOn(store, "set").mockImplementationOnce(() => {
+    throw new Error("No space left");
+  });
+  expect(() => repository.saveTable("cards", DATA.cards, ["entry:408"])).toThrow("No space left");
+  repository.retryFailedSaves();
+  expect(loadData(store).cards).toEqual(DATA.cards);
+});
+
 test("a corrupt chat leaves the other tables intact", () => {
   const store = createPopulatedStore();
   store.set("1/chat", "{not json");

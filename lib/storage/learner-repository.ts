@@ -18,6 +18,7 @@ function hashText(text: string): number {
 /** Stores learner data under `<generation>/<table>[/<shard>]`, one JSON envelope per key. */
 export class LearnerRepository {
   private generation: number;
+  private readonly unsavedTables = new Map<TableName, unknown>();
   private readonly rowKeysByStorageKey = new Map<string, Set<string>>();
 
   constructor(private readonly store: KeyValueStore) {
@@ -49,7 +50,15 @@ export class LearnerRepository {
 
   /** With `changedRowKeys`, a sharded table rewrites only the shards that hold those rows. */
   saveTable(table: TableName, data: unknown, changedRowKeys?: string[]): void {
-    this.writeTable(this.generation, table, data, changedRowKeys);
+    const hasUnsavedRows = this.unsavedTables.has(table);
+    this.unsavedTables.set(table, data);
+    this.writeTable(this.generation, table, data, hasUnsavedRows ? undefined : changedRowKeys);
+    this.unsavedTables.delete(table);
+  }
+
+  /** Rewrites the tables whose last save threw. */
+  retryFailedSaves(): void {
+    for (const [table, data] of this.unsavedTables) this.saveTable(table, data);
   }
 
   /** Atomic: the data is written as a new generation, which a single write then activates. */
@@ -65,6 +74,7 @@ export class LearnerRepository {
       throw error;
     }
     this.generation = nextGeneration;
+    this.unsavedTables.clear();
     this.removeGeneration(previousGeneration);
   }
 

@@ -11,5 +11,5 @@ export const layout = StyleSheet.create({
   wrap: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 8 },
   centered: { alignItems: "center", justifyContent: "center" },
   content: { flexGrow: 1, padding: 16, paddingTop: 8, gap: 16 },
-  dock: { paddingHorizontal: 16, paddingVertical: 8, gap: 8 },
+  footer: { paddingHorizontal: 16, paddingVertical: 8, gap: 8 },
 });

@@ -21,7 +21,7 @@ async function openReader(page: Page, text: string) {
   await page.getByRole("textbox", { name: "French text" }).fill(text);
 }
 
-test("a word in a lesson opens a bubble that leads to its entry", async ({ page }) => {
+test("a word in a lesson opens a popover that leads to its entry", async ({ page }) => {
   await openApp(page, "/lesson/g14", buildLessonSeed("g14", 2));
   await page.getByRole("link", { name: "achète" }).click();
   await getButton(page, "Open entry").first().click();

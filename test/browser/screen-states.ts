@@ -144,7 +144,7 @@ export const SCREEN_STATES: ScreenState[] = [
   },
   { name: "reader-empty", path: "/reader" },
   {
-    name: "word-bubble",
+    name: "word-popover",
     path: "/reader",
     async prepareState(page, strings) {
       await submitText(page, LETTER, strings.reader.read);

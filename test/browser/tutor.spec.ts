@@ -38,7 +38,7 @@ test("offline, the input is disabled under a banner", async ({ page }) => {
   await expect(page.getByRole("textbox")).not.toBeEditable();
 });
 
-test("a French word in an answer opens its bubble", async ({ page }) => {
+test("a French word in an answer opens its popover", async ({ page }) => {
   await askTutor(page, "«rizière» ?");
   await getButton(page, "Copy").waitFor();
   await page.getByRole("link", { name: "rizière", exact: true }).first().click();

@@ -11,6 +11,7 @@ jest.mock("expo-notifications", () => ({
   AndroidImportance: { NONE: 2, DEFAULT: 5 },
   SchedulableTriggerInputTypes: { DATE: "date" },
   getPermissionsAsync: () => Promise.resolve({ granted: mockSystem.granted }),
+  setNotificationHandler: jest.fn(),
   getNotificationChannelAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   cancelAllScheduledNotificationsAsync: () => Promise.resolve((mockSystem.scheduled = [])),

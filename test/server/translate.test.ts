@@ -30,6 +30,17 @@ test.each([
   });
 });
 
+test("a word whose likeliest reading is an inflected form goes to the model", async () => {
+  expect((await translateText(["ជា"], "est")).body).toEqual({ output: "ជា" });
+});
+
+test("a Khmer word quoted from the input is accepted in the French", async () => {
+  const output = "Que signifie le mot « ឆ្ងាញ់ » ?";
+  expect((await translateText([output], "ពាក្យ ឆ្ងាញ់ មានន័យថាម៉េច?", "km_fr")).body).toEqual({
+    output,
+  });
+});
+
 test("other text is translated by the model", async () => {
   expect((await translateText([KHMER])).body).toEqual({ output: KHMER });
 });
@@ -72,6 +83,8 @@ test.each<[string, string | ScriptedReply]>([
   ["Thai letters", "អ្នកជិតខាង เรือ"],
   ["an echo", FRENCH],
   ["English", "My neighbour repairs his boat."],
+  ["JSON", JSON.stringify({ text: KHMER })],
+  ["an English preamble", "Sure! Here is the Khmer translation: ទូក"],
   ["only reasoning", "<think>a boat"],
   ["a repetition loop", "ទូក".repeat(20)],
   ["a length cut-off", { chunks: [KHMER], ending: "length" }],

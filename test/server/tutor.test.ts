@@ -37,7 +37,7 @@ test.each<[string, ScriptedReply]>([
 
 test("an answer in the wrong language is retried before any of it is sent", async () => {
   const backend = await startBackend([
-    "Because it is a partitive article.",
+    "It is a partitive article, which Khmer lacks: ខ្ញុំញ៉ាំនំប៉័ងរាល់ថ្ងៃ។",
     { chunks: ANSWER_CHUNKS },
   ]);
   expect(await (await backend.postJson("/tutor", REQUEST)).text()).toBe(ANSWER_CHUNKS.join(""));

@@ -35,7 +35,7 @@ export function LicensesScreen(): ReactElement {
           <SettingRow label={item.name} value={item.license} onPress={() => setSelected(item)} />
         )}
         renderSectionHeader={({ section }) => (
-          <Heading style={layout.dock}>{section.title}</Heading>
+          <Heading style={layout.footer}>{section.title}</Heading>
         )}
         stickySectionHeadersEnabled={false}
         windowSize={5}

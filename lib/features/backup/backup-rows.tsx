@@ -6,14 +6,18 @@ import { showToast } from "@/lib/components/toast";
 import { useServices } from "@/lib/contexts/services";
 import { toLocalDate } from "@/lib/dates";
 import { i18n } from "@/lib/i18n";
+import type { ReminderScheduler } from "@/lib/platform/types";
 import { learnerData$, replaceLearnerData } from "@/lib/storage/learner-data";
 import { runUserAction } from "@/lib/user-action";
+import { enableReminder } from "../habit/reminders";
 import { SettingRow } from "../settings/setting-rows";
 import { type Backup, type BackupReadResult, readBackupFile, serializeBackup } from "./backup-file";
 
-function applyBackup({ data }: Backup): void {
-  replaceLearnerData(data);
+/** The reminder is turned on separately, because a new phone has not yet granted its permission. */
+async function applyBackup({ data }: Backup, reminders: ReminderScheduler): Promise<void> {
+  replaceLearnerData({ ...data, settings: { ...data.settings, reminderOn: false } });
   showToast(i18n.t("backup.imported"));
+  if (data.settings.reminderOn) await enableReminder(reminders);
 }
 
 function ImportDialog({
@@ -24,6 +28,7 @@ function ImportDialog({
   onDismiss: () => void;
 }): ReactElement {
   const { t } = useTranslation();
+  const { reminders } = useServices();
   if ("rejection" in result) {
     return (
       <AppDialog
@@ -49,7 +54,7 @@ function ImportDialog({
       action={{
         label: t("backup.replace"),
         isDestructive: true,
-        onPress: () => runUserAction("Apply backup", () => applyBackup(result.backup)),
+        onPress: () => runUserAction("Apply backup", () => applyBackup(result.backup, reminders)),
       }}
       onDismiss={onDismiss}
     >

@@ -5,14 +5,13 @@ import type { LessonSummary } from "@/lib/catalog/lesson";
 import { AppText } from "@/lib/components/text";
 import { usePalette } from "@/lib/contexts/palette";
 import { layout } from "@/lib/theme/layout";
-import { LESSON_PICTURES } from "./lesson-pictures";
+import { LESSON_IMAGES } from "./lesson-images";
 
-/** A conversation's picture, or the French title of any other lesson. */
+/** A conversation's image, or the French title of any other lesson. */
 export function LessonIllustration({ lesson }: { lesson: LessonSummary }): ReactElement {
   const palette = usePalette();
-  const picture = LESSON_PICTURES[lesson.id];
-  if (picture !== undefined)
-    return <Image aria-hidden alt="" source={picture} style={styles.picture} />;
+  const image = LESSON_IMAGES[lesson.id];
+  if (image !== undefined) return <Image aria-hidden alt="" source={image} style={styles.image} />;
   return (
     <View style={[layout.centered, styles.topic, { backgroundColor: palette.accentTint }]}>
       <AppText lang="fr" font="italic" color="accent" isCentered maxFontSizeMultiplier={1.3}>
@@ -23,6 +22,6 @@ export function LessonIllustration({ lesson }: { lesson: LessonSummary }): React
 }
 
 const styles = StyleSheet.create({
-  picture: { width: "100%", aspectRatio: 2 },
+  image: { width: "100%", aspectRatio: 2 },
   topic: { minHeight: 92, padding: 8 },
 });

@@ -42,7 +42,7 @@ export function LessonIntroduction({
           </View>
         )}
       </ScrollContent>
-      <View style={layout.dock}>
+      <View style={layout.footer}>
         <Button
           label={t(
             lesson.kind === "conversation" ? "lesson.startConversation" : "lesson.startExamples",

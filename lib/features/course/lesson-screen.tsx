@@ -49,7 +49,7 @@ function FinalStep({ lesson, onExit }: { lesson: Lesson; onExit: () => void }): 
           />
         </Card>
       </ScrollContent>
-      <View style={layout.dock}>
+      <View style={layout.footer}>
         <Button label={t("common.done")} onPress={onExit} />
       </View>
     </>

@@ -25,11 +25,11 @@ function PhraseCard({ lesson, phrase }: { lesson: Lesson; phrase: Phrase }): Rea
   const utterance = createPhraseUtterance(phrase);
   const speaker = phrase.speaker && lesson.speakers?.[phrase.speaker];
   const { width, height, fontScale } = useWindowDimensions();
-  const hasRoomForPicture = height - width / 2 >= MIN_TEXT_AND_CONTROLS_HEIGHT * fontScale;
+  const showsImage = height - width / 2 >= MIN_TEXT_AND_CONTROLS_HEIGHT * fontScale;
   const isLong = phrase.fr.length > MAX_DISPLAY_SIZE_LENGTH;
   return (
     <Card style={styles.card}>
-      {speaker && hasRoomForPicture && <LessonIllustration lesson={lesson} />}
+      {speaker && showsImage && <LessonIllustration lesson={lesson} />}
       <View style={[layout.centered, styles.phrase]}>
         {speaker && (
           <AppText
@@ -100,7 +100,7 @@ export function PhraseStep({ lesson, stepIndex, onChangeStep }: Props): ReactEle
           )}
         </View>
       </ScrollContent>
-      <View style={[layout.dock, layout.row]}>
+      <View style={[layout.footer, layout.row]}>
         <RoundButton
           variant="secondary"
           icon="previous"

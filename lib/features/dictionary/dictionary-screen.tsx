@@ -38,7 +38,7 @@ function HitList({ hits, heading, emptyState }: HitListProps): ReactElement {
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.list}
       ListHeaderComponent={
-        heading && hits.length > 0 ? <Heading style={layout.dock}>{heading}</Heading> : null
+        heading && hits.length > 0 ? <Heading style={layout.footer}>{heading}</Heading> : null
       }
       ListEmptyComponent={emptyState}
     />

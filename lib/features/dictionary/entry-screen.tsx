@@ -54,7 +54,7 @@ function EntryDetail({ entry }: { entry: DictEntry }): ReactElement {
         <RelatedWords entry={entry} />
         <ReportMistakeButton entry={entry} />
       </ScrollContent>
-      <View style={[layout.dock, layout.wrap]}>
+      <View style={[layout.footer, layout.wrap]}>
         <Button
           variant="secondary"
           icon="tutor"

@@ -51,7 +51,7 @@ export function DrillScreen(): ReactElement {
           />
         </View>
       </ScrollContent>
-      <View style={layout.dock}>
+      <View style={layout.footer}>
         <Button label={t("common.start")} onPress={() => setHasStarted(true)} />
       </View>
     </Screen>

@@ -61,7 +61,7 @@ export function OnboardingScreen(): ReactElement {
           </RowGroup>
         )}
       </ScrollContent>
-      <View style={layout.dock}>
+      <View style={layout.footer}>
         {step === "reminder" ? (
           <>
             <Button

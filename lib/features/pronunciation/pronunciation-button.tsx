@@ -20,7 +20,7 @@ function PronunciationComparison({ utterance }: Props): ReactElement {
   const { player, deleteRecording } = useServices();
   const [recording, setRecording] = useState<Recording | null>(null);
   const recorder = useRecorder(MAX_RECORDING_MS, setRecording);
-  const model = usePlayback(utterance);
+  const referencePlayback = usePlayback(utterance);
   const isPlayingRecording = useValue(() => player.state$.activeId.get() === recording?.uri);
   const isRecording = recorder.status === "recording";
 
@@ -49,10 +49,10 @@ function PronunciationComparison({ utterance }: Props): ReactElement {
       <View style={layout.wrap}>
         <Button
           variant="tinted"
-          icon={model.isPlaying ? "stop" : "speaker"}
+          icon={referencePlayback.isPlaying ? "stop" : "speaker"}
           label={t("pronunciation.playModel")}
-          disabled={isRecording || !model.isPlayable}
-          onPress={model.togglePlayback}
+          disabled={isRecording || !referencePlayback.isPlayable}
+          onPress={referencePlayback.togglePlayback}
           style={layout.grow}
         />
         <Button
@@ -71,7 +71,7 @@ function PronunciationComparison({ utterance }: Props): ReactElement {
   );
 }
 
-/** Opens a sheet in which the learner records the utterance and hears it beside the model. */
+/** Opens a sheet in which the learner records the utterance and hears it beside the reference. */
 export function PronunciationButton({
   utterance,
   onOpen,

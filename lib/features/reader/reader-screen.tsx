@@ -52,7 +52,7 @@ function ReaderEditor({ onRead }: { onRead: (paragraphs: string[]) => void }): R
           </View>
         </Card>
       </ScrollContent>
-      <View style={layout.dock}>
+      <View style={layout.footer}>
         <LengthNotice text={text} maxLength={MAX_READER_LENGTH} />
         <Button
           label={t("reader.read")}

@@ -33,7 +33,7 @@ export function ReviewFinished({ onContinue }: { onContinue: () => void }): Reac
           message={describeNextReview()}
         />
       </ScrollContent>
-      <View style={layout.dock}>
+      <View style={layout.footer}>
         <Button
           variant="secondary"
           icon="practice"

@@ -73,7 +73,7 @@ function ReviewBatch({
           showsBack={showsBack}
         />
       </ScrollContent>
-      <View style={layout.dock}>
+      <View style={layout.footer}>
         {!showsBack && (
           <Button
             label={t("review.showAnswer")}

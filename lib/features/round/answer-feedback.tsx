@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Card, type Tone } from "@/lib/components/card";
 import { PlayButton } from "@/lib/components/playback-controls";
 import { AppText, InlineText } from "@/lib/components/text";
+import { useAnnouncement } from "@/lib/hooks/use-announcement";
 import { normalizeFrench } from "@/lib/language/french";
 import { layout } from "@/lib/theme/layout";
 import { gradeResponse, type Verdict } from "./grading";
@@ -50,11 +51,12 @@ function ResponseDiff({ question, response }: Props): ReactElement {
 export function AnswerFeedback({ question, response }: Props): ReactElement {
   const { t } = useTranslation();
   const verdict = gradeResponse(question, response);
+  useAnnouncement(t(`round.verdicts.${verdict}`));
   const isTyped = question.kind === "typed" || question.kind === "digits";
   return (
     <Card
       role="alert"
-      aria-live="polite"
+
       tone={VERDICT_TONES[verdict]}
       style={[layout.row, styles.card]}
     >

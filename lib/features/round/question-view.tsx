@@ -75,7 +75,7 @@ export function QuestionView({ question, onOutcome, onNext, runGuarded }: Props)
           </View>
         )}
       </ScrollContent>
-      <View style={layout.dock}>
+      <View style={layout.footer}>
         {isAnswered && <Button label={t("common.next")} onPress={() => runGuarded(onNext)} />}
         {!isAnswered && (question.kind === "typed" || question.kind === "digits") && (
           <TypedAnswer question={question} onRespond={submitGuardedResponse} />

@@ -55,7 +55,7 @@ export function RoundResult({ score, message, mistakes, onRetry, onExit }: Props
           </View>
         )}
       </ScrollContent>
-      <View style={[layout.dock, layout.wrap]}>
+      <View style={[layout.footer, layout.wrap]}>
         <Button
           variant={hasPassed ? "secondary" : "primary"}
           icon="retry"

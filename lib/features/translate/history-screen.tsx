@@ -31,7 +31,7 @@ export function HistoryScreen(): ReactElement {
           />
         }
       />
-      <View style={[layout.dock, layout.centered]}>
+      <View style={[layout.footer, layout.centered]}>
         <RadioChips
           label={t("history.title")}
           values={TABLES}

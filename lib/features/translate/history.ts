@@ -12,7 +12,8 @@ function hasSameInput(a: TranslationRecord, b: TranslationRecord): boolean {
 export function addToHistory(record: TranslationRecord, previous: TranslationRecord | null): void {
   const extendsPrevious =
     previous?.direction === record.direction &&
-    toSearchKey(record.input).startsWith(toSearchKey(previous.input));
+    (record.input.startsWith(previous.input) ||
+      toSearchKey(record.input).startsWith(toSearchKey(previous.input)));
   const replacedId = extendsPrevious ? previous.id : undefined;
   const others = learnerData$.history
     .peek()

@@ -14,7 +14,7 @@ type Translator = {
   retryRequest: () => void;
 };
 
-const TYPING_PAUSE_MS = 400;
+const DEBOUNCE_MS = 400;
 
 /** Translates `input` after a typing pause. A superseded request is aborted and ignored. */
 export function useTranslator(input: string, direction: Direction, isEnabled: boolean): Translator {
@@ -51,7 +51,7 @@ export function useTranslator(input: string, direction: Direction, isEnabled: bo
       }
     }
 
-    const scheduleRequest = debounce(() => void sendRequest(), TYPING_PAUSE_MS);
+    const scheduleRequest = debounce(() => void sendRequest(), DEBOUNCE_MS);
     scheduleRequest();
     return () => {
       scheduleRequest.cancel();

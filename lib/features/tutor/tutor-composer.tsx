@@ -9,6 +9,7 @@ import { Notice } from "@/lib/components/notice";
 import { AppText } from "@/lib/components/text";
 import { FieldPill, TextField } from "@/lib/components/text-field";
 import { useServices } from "@/lib/contexts/services";
+import { usePressGuard } from "@/lib/hooks/use-press-guard";
 import { useToday } from "@/lib/hooks/use-today";
 import { countCodePoints, isBlank } from "@/lib/language/text";
 import { layout } from "@/lib/theme/layout";
@@ -24,6 +25,7 @@ export function TutorComposer({ isAnswering }: { isAnswering: boolean }): ReactE
   const { t } = useTranslation();
   const { tutorClient, isOnline$ } = useServices();
   const today = useToday();
+  const runGuarded = usePressGuard();
   const isOnline = useValue(isOnline$);
   const { text, context } = useValue(tutorDraft$);
   const isLimitReached = useValue(() => countMessagesSent(today) >= DAILY_MESSAGE_LIMIT);
@@ -36,7 +38,7 @@ export function TutorComposer({ isAnswering }: { isAnswering: boolean }): ReactE
   }
 
   return (
-    <View style={layout.dock}>
+    <View style={layout.footer}>
       {!isOnline && <Notice icon="offline" message={t("tutor.offline")} />}
       {isLimitReached && (
         <Notice icon="info" message={t("tutor.limitReached", { limit: DAILY_MESSAGE_LIMIT })} />
@@ -53,14 +55,19 @@ export function TutorComposer({ isAnswering }: { isAnswering: boolean }): ReactE
           style={styles.input}
         />
         {isAnswering ? (
-          <RoundButton variant="tinted" icon="stop" label={t("tutor.stop")} onPress={stopAnswer} />
+          <RoundButton
+            variant="tinted"
+            icon="stop"
+            label={t("tutor.stop")}
+            onPress={() => runGuarded(stopAnswer)}
+          />
         ) : (
           <RoundButton
             variant="primary"
             icon="send"
             label={t("tutor.send")}
             disabled={!canSend}
-            onPress={sendDraft}
+            onPress={() => runGuarded(sendDraft)}
           />
         )}
       </FieldPill>

@@ -44,7 +44,7 @@ export function VerbListScreen(): ReactElement {
         )}
         renderItem={({ item }) => <VerbRow verb={item} />}
         renderSectionHeader={({ section }) => (
-          <Heading style={layout.dock}>{t(`verbs.groups.${section.group}`)}</Heading>
+          <Heading style={layout.footer}>{t(`verbs.groups.${section.group}`)}</Heading>
         )}
         stickySectionHeadersEnabled={false}
         keyboardShouldPersistTaps="handled"

@@ -19,7 +19,7 @@ function bindPunctuation(separator: string): string {
   return separator.replace(/ ([?!:;»])/g, "\u00A0$1").replace(/« /g, "«\u00A0");
 }
 
-/** Inline French text in which every word opens its dictionary bubble. */
+/** Inline French text in which every word opens its dictionary popover. */
 export function TappableWords({ text, highlightedIndex, isWordSaved }: Props): ReactElement {
   const palette = usePalette();
   const words = useMemo(() => findFrenchWords(text), [text]);

@@ -1,4 +1,4 @@
-import { lexer, type MarkedToken, type Token, type Tokens } from "marked";
+import type { MarkedToken, Token, Tokens } from "marked";
 import { Fragment, memo, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText, Heading, InlineText } from "@/lib/components/text";
@@ -7,6 +7,7 @@ import { countKhmerLetters, countLatinLetters } from "@/lib/language/khmer";
 import { layout } from "@/lib/theme/layout";
 import { RADIUS } from "@/lib/theme/metrics";
 import { TappableWords } from "./french-text";
+import { tokenizeMarkdown } from "./markdown-tokens";
 
 /** In Khmer text every Latin-script word is French. In English text only emphasized ones are. */
 type TokensProps = { tokens: Token[]; isLatinFrench: boolean };
@@ -118,7 +119,7 @@ export const Markdown = memo(function Markdown({ source }: { source: string }): 
     countKhmerLetters(source) > countLatinLetters(source) * MIN_KHMER_TO_LATIN_RATIO;
   return (
     <View style={layout.stack}>
-      <BlockTokens tokens={lexer(source)} isLatinFrench={isLatinFrench} />
+      <BlockTokens tokens={tokenizeMarkdown(source)} isLatinFrench={isLatinFrench} />
     </View>
   );
 });

@@ -24,10 +24,10 @@ import { type WordSelection, wordSelection$ } from "./word-selection";
 
 type EntryReading = { entry: DictEntry; matchedForm?: InflectedForm };
 
-const WORD_CLEARANCE = 24;
-const EDGE_CLEARANCE = 56;
+const WORD_MARGIN = 24;
+const EDGE_MARGIN = 56;
 
-function closeBubble(): void {
+function closePopover(): void {
   wordSelection$.set(null);
 }
 
@@ -48,7 +48,7 @@ function ReadingRow({ entry, matchedForm }: EntryReading): ReactElement {
   const palette = usePalette();
 
   function openReading(): void {
-    closeBubble();
+    closePopover();
     openEntry(entry.id);
   }
 
@@ -68,29 +68,29 @@ function ReadingRow({ entry, matchedForm }: EntryReading): ReactElement {
   );
 }
 
-function WordBubble({ selection }: { selection: WordSelection }): ReactElement {
+function WordPopover({ selection }: { selection: WordSelection }): ReactElement {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const query = useDictionaryQuery(loadReadings, selection);
   const word = findFrenchWords(selection.text)[selection.wordIndex].text;
   const opensBelow = selection.pageY < height / 2;
-  const offset = (opensBelow ? selection.pageY : height - selection.pageY) + WORD_CLEARANCE;
+  const offset = (opensBelow ? selection.pageY : height - selection.pageY) + WORD_MARGIN;
   const position: ViewStyle = opensBelow
-    ? { justifyContent: "flex-start", paddingTop: Math.max(offset, EDGE_CLEARANCE) }
+    ? { justifyContent: "flex-start", paddingTop: Math.max(offset, EDGE_MARGIN) }
     : { justifyContent: "flex-end", paddingBottom: offset };
 
   return (
     <ModalLayer
       label={word}
-      onDismiss={closeBubble}
+      onDismiss={closePopover}
       overlayStyle={position}
-      maxHeight={height - offset - EDGE_CLEARANCE}
+      maxHeight={height - offset - EDGE_MARGIN}
     >
       <View style={[layout.row, styles.header]}>
         <AppText lang="fr" font="bold" color="accent" style={layout.fill}>
           {word}
         </AppText>
-        <RoundButton icon="close" label={t("common.close")} onPress={closeBubble} />
+        <RoundButton icon="close" label={t("common.close")} onPress={closePopover} />
       </View>
       <QueryBoundary query={query}>
         {(readings) => (
@@ -110,9 +110,9 @@ function WordBubble({ selection }: { selection: WordSelection }): ReactElement {
   );
 }
 
-export function WordBubbleHost(): ReactElement | null {
+export function WordPopoverHost(): ReactElement | null {
   const selection = useValue(wordSelection$);
-  return selection && <WordBubble selection={selection} />;
+  return selection && <WordPopover selection={selection} />;
 }
 
 const styles = StyleSheet.create({

@@ -32,7 +32,7 @@ import c31 from "@/assets/lessons/c31.svg";
 import c32 from "@/assets/lessons/c32.svg";
 
 /** Image asset ids by lesson id. Only conversation lessons have an entry. */
-export const LESSON_PICTURES: Record<string, number | undefined> = {
+export const LESSON_IMAGES: Record<string, number | undefined> = {
   c01,
   c02,
   c03,
