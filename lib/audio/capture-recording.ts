@@ -1,7 +1,7 @@
 import { type AudioRecorder, type RecordingOptions, RecordingPresets } from "expo-audio";
 import { Platform } from "react-native";
 import { logError } from "@/lib/log";
-import { setAudioMode } from "./audio-mode";
+import { scheduleSessionRelease, setAudioMode } from "./audio-mode";
 
 export type Recording = { uri: string; hasSpeech: boolean };
 /** `level` is from 0 to 1. */
@@ -91,5 +91,6 @@ export async function captureRecording(
     await setAudioMode("playback").catch((error: unknown) =>
       logError("Failed to restore the audio mode", error),
     );
+    scheduleSessionRelease();
   }
 }

@@ -240,6 +240,12 @@ describe("a call on the third word", () => {
 });
 
 describe("resources", () => {
+  test("only iOS releases its audio session after playback", async () => {
+    (await startPlayback(PHRASE)).nativePlayer.finishFile();
+    await jest.advanceTimersByTimeAsync(2000);
+    expect(fakeAudio.isSessionReleased).toBe(Platform.OS === "ios");
+  });
+
   test("start-up opens no pack and no player", () => {
     expect(fakeAudio).toMatchObject({ openedPackNames: [], players: [] });
   });

@@ -4,7 +4,7 @@ import { findFrenchWords } from "@/lib/language/french";
 import { logError } from "@/lib/log";
 import { settings$ } from "@/lib/storage/learner-data";
 import type { Settings } from "@/lib/storage/schema";
-import { setAudioMode } from "./audio-mode";
+import { scheduleSessionRelease, setAudioMode } from "./audio-mode";
 import type { AudioPlatform } from "./audio-platform";
 import type { Clip } from "./clip";
 import { createClipLoader } from "./clip-loader";
@@ -25,6 +25,10 @@ export function createSpeechPlayer(platform: AudioPlatform): SpeechPlayer {
   let activeController: AbortController | undefined;
   /** The utterance whose clip the system paused, and which the native player still holds. */
   let interruptedId: string | null = null;
+
+  state$.activeId.onChange(({ value }) => {
+    if (value === null) scheduleSessionRelease();
+  });
 
   function getFilePlayer(): FilePlayer {
     filePlayer ??= new FilePlayer(platform.onPlayerCreated);

@@ -21,17 +21,23 @@ const MAX_ENTRIES_PER_WORD = 3;
 const UNKNOWN_CLUSTER_COST = 3;
 
 const WHOLE_SENSE_SQL = `
-  SELECT json_array(key, weight, ${SUMMARY_ROW_SQL}) AS item
-  FROM search_key CROSS JOIN entry ON entry.id = entry_id
-  WHERE key IN (SELECT value FROM json_each($keys)) AND tier = ${TIER.wholeSense}`;
+  SELECT json_array(search_key.key, weight, ${SUMMARY_ROW_SQL}) AS item
+  FROM json_each($keys) AS requested
+  CROSS JOIN search_key ON search_key.key = requested.value AND tier = ${TIER.wholeSense}
+  CROSS JOIN entry ON entry.id = entry_id`;
 
 /** For each cluster index, lists the segments that start there, shortest first. */
 function listCandidateSegments(run: string): Segment[][] {
   const clusters = splitKhmerClusters(run);
+  const clusterKeys = clusters.map(toKhmerKey);
+  // Keys can be concatenated unless the run has an alternative spelling that spans clusters.
+  const canJoinKeys = clusterKeys.join("") === toKhmerKey(run);
   return clusters.map((_, start) =>
     clusters.slice(start, start + MAX_WORD_CLUSTERS).map((_, offset) => {
-      const text = clusters.slice(start, start + offset + 1).join("");
-      return { text, key: toKhmerKey(text), clusterCount: offset + 1 };
+      const end = start + offset + 1;
+      const text = clusters.slice(start, end).join("");
+      const key = canJoinKeys ? clusterKeys.slice(start, end).join("") : toKhmerKey(text);
+      return { text, key, clusterCount: offset + 1 };
     }),
   );
 }

@@ -45,6 +45,7 @@ describe("findWordReadings", () => {
     ["Il va à l'école.", 3, "école n"],
     ["Deux pommes de terre.", 3, "pomme de terre n"],
     ["Il a un chat.", 1, "avoir v"],
+    ["Il vit à la ferme.", 4, "ferme n"],
     ["Nous écrivons.", 1, "écrire v"],
     ["Il est six heures.", 3, "heure n"],
   ])("in %s word %i is first read as %s", async (text, wordIndex, expected) => {

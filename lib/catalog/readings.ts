@@ -1,5 +1,6 @@
 import { dedupeBy, groupBy } from "@/lib/collections";
 import { removeAccents, toSpellingKey, type WordSpan } from "@/lib/language/french";
+import { REFLEXIVE_PREFIX } from "@/lib/language/verb-forms";
 import {
   type DictionaryDatabase,
   parseSummaryRow,
@@ -28,6 +29,7 @@ type ReadingRow = [key: string, SummaryRow, form: string | null, inflectionIndex
 
 const MAX_EXPRESSION_TOKENS = 6;
 const CONTEXT_TOKEN_COUNT = 3;
+const RARE_IDIOM_RANK = 14_000;
 
 const READINGS_SQL = `
   WITH requested(key) AS (SELECT value FROM json_each($keys))
@@ -87,6 +89,18 @@ function parseReadings(range: TokenRange, rows: ReadingRow[]): Reading[] {
   return exactReadings.length > 0 ? exactReadings : readings;
 }
 
+/** Longer matches go first, except that two words often spell a rare idiom by chance (la ferme). */
+function computePriority(
+  { entry, firstWordIndex, lastWordIndex }: Reading,
+  range: TokenRange,
+): number {
+  const isTwoWords = range.tokens.length === 2 && firstWordIndex < lastWordIndex;
+  const isIdiom =
+    entry.pos !== "n" && entry.pos !== "place" && !REFLEXIVE_PREFIX.test(entry.headword);
+  if (isTwoWords && isIdiom && entry.rank > RARE_IDIOM_RANK) return -1;
+  return isClitic(range.spelling) ? 0 : range.tokens.length;
+}
+
 /** Returns the readings of each of `words`: longest expression first, then by context. */
 export async function findAllReadings(
   database: DictionaryDatabase,
@@ -104,7 +118,7 @@ export async function findAllReadings(
     .flatMap((range) =>
       parseReadings(range, rowsByKey.get(range.key) ?? []).map((reading) => ({
         reading,
-        priority: isClitic(range.spelling) ? 0 : range.tokens.length,
+        priority: computePriority(reading, range),
         cost: computeReadingCost(reading, range),
       })),
     )

@@ -1,19 +1,13 @@
-import { type ReactElement, useEffect, useState } from "react";
+import type { ReactElement } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { usePalette } from "@/lib/contexts/palette";
+import { useLoadingDelay } from "@/lib/hooks/use-loading-delay";
 import { layout } from "@/lib/theme/layout";
 import { AppText } from "./text";
 
-/** Most loads end sooner, and a spinner would only flicker. */
-const APPEARANCE_DELAY_MS = 150;
-
 export function LoadingIndicator({ label }: { label: string }): ReactElement {
   const palette = usePalette();
-  const [isVisible, setIsVisible] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsVisible(true), APPEARANCE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const isVisible = useLoadingDelay();
 
   return (
     <View style={[layout.row, layout.centered, styles.container, !isVisible && styles.hidden]}>

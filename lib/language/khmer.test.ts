@@ -13,6 +13,8 @@ describe("toKhmerKey", () => {
     ["U+17BB for triisap", "\u179F\u17BB\u17B8", "ស៊ី"],
     ["U+17BB for muusikatoan", "\u1789\u17BB\u17B6\u17C6", "ញ៉ាំ"],
     ["a doubled mark", "\u1791\u17B9\u17B9\u1780", "ទឹក"],
+    ["nikahit for mo with a subscript", "តំលៃ", "តម្លៃ"],
+    ["the spelling ទូរស័ព្ទ", "ទូរស័ព្ទ", "ទូរសព្ទ"],
     ["the spelling ឲ្យ", "ឲ្យ", "ឱ្យ"],
     ["the spelling អោយ", "អោយ", "ឱ្យ"],
   ])("ignores %s", (_description, typed, standard) => {

@@ -17,12 +17,16 @@ const VOWEL_U_AS_SHIFTER = /\u17BB(?=[\u17B7-\u17BA]|\u17BE|\u17B6\u17C6|\u17D0)
 // First-series consonants take triisap. BA is the exception: it takes muusikatoan.
 const TRIISAP_CONSONANT = /[កខចឆដឋណតថផឝឞសហឡអ]/;
 
-/** Sequences that render like an independent vowel, and the spellings of "to give". */
+/** Sequences that render like an independent vowel, and widespread alternative spellings. */
 const EQUIVALENT_SPELLINGS: [RegExp, string][] = [
   [/ប\u17D2ញ\u17BB/g, "ឬ"],
   [/ប\u17D2ញ/g, "ឫ"],
   [/អោយ|[ឱឲ]\u17D2?យ/g, "ឱ្យ"],
   [/ឲ/g, "ឱ"],
+  [/([កគចជដតទបស])\u17C6(?=[ងរល])/g, "$1ម\u17D2"],
+  [/សម្លេង/g, "សំឡេង"],
+  [/ស្រលាញ/g, "ស្រឡាញ"],
+  [/ស័ព្ទ/g, "សព្ទ"],
 ];
 
 function getMarkOrder(mark: string): number {

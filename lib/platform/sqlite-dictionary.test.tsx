@@ -4,7 +4,11 @@ function createDatabase(
   getFirstAsync: () => Promise<unknown> = () => Promise.resolve({ json: "[1]" }),
 ) {
   const statement = { executeAsync: () => Promise.resolve({ getFirstAsync }) };
-  return { prepareAsync: jest.fn().mockResolvedValue(statement), closeAsync: jest.fn() };
+  return {
+    prepareAsync: jest.fn().mockResolvedValue(statement),
+    execAsync: jest.fn(),
+    closeAsync: jest.fn(),
+  };
 }
 
 test("concurrent queries open the database once", async () => {

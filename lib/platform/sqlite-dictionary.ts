@@ -5,6 +5,8 @@ import { logError } from "@/lib/log";
 /** Opens the local copy of the bundled database, copying it first if needed or `forceCopy`. */
 export type DatabaseOpener = (options: { forceCopy: boolean }) => Promise<SQLiteDatabase>;
 
+// Nothing else opens the file, so it need not be locked and checked for changes on each query.
+const CONNECTION_PRAGMAS = "PRAGMA locking_mode = EXCLUSIVE; PRAGMA cache_size = -4000";
 const CORRUPTION_MESSAGE = /malformed|not a database|no such table/;
 
 /** Opens the database on the first query, and copies it again if a query finds it corrupt. */
@@ -18,7 +20,10 @@ export function createSqliteDictionary(openDatabase: DatabaseOpener): Dictionary
     parameters: SqlParameters,
     forceCopy: boolean,
   ): Promise<string> {
-    database ??= await openDatabase({ forceCopy });
+    if (!database) {
+      database = await openDatabase({ forceCopy });
+      await database.execAsync(CONNECTION_PRAGMAS);
+    }
     const statement = statements.get(sql) ?? (await database.prepareAsync(sql));
     statements.set(sql, statement);
     const row = await (await statement.executeAsync<{ json: string }>(parameters)).getFirstAsync();

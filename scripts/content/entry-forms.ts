@@ -10,6 +10,12 @@ import type { SpellChecker } from "./spell-checker";
 import type { WordInflector } from "./word-inflector";
 
 const ELIDING_WORD = /^(?:[cdjlmnst]e|la|(?:jus|lors|puis|quoi)?que|.* (?:de|que))$/;
+const CONTRACTIONS: [RegExp, string][] = [
+  [/ de$/, " du"],
+  [/ de$/, " des"],
+  [/(?<=[ '])à$/, "au"],
+  [/(?<=[ '])à$/, "aux"],
+];
 const REFLEXIVE_PRONOUNS_BY_ENDING: [RegExp, string[]][] = [
   [/ons$/, ["nous nous "]],
   [/ez$/, ["vous vous "]],
@@ -43,6 +49,10 @@ function inflectFunctionWord(headword: string): InflectedForm[] {
   const forms = Object.entries(FUNCTION_WORD_FORMS.get(headword) ?? {}).map(
     ([inflection, text]): InflectedForm => ({ text, inflection: inflection as Inflection }),
   );
+  for (const [preposition, text] of CONTRACTIONS) {
+    if (preposition.test(headword))
+      forms.push({ text: headword.replace(preposition, text), inflection: "variant" });
+  }
   if (!ELIDING_WORD.test(headword)) return forms;
   return [...forms, { text: `${headword.slice(0, -1)}'`, inflection: "elided" }];
 }

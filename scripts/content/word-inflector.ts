@@ -26,6 +26,8 @@ const LEFFF_CORRECTIONS = new Map<string, InflectedForm>([
   ["monsieur", { text: "messieurs", inflection: "plural" }],
   ["madame", { text: "mesdames", inflection: "plural" }],
   ["mademoiselle", { text: "mesdemoiselles", inflection: "plural" }],
+  ["katal", { text: "katals", inflection: "plural" }],
+  ["richelieu", { text: "richelieus", inflection: "plural" }],
   ["veuf", { text: "veuve", inflection: "feminine" }],
   ["dû", { text: "due", inflection: "feminine" }],
 ]);
@@ -73,8 +75,9 @@ export async function loadWordInflector(): Promise<WordInflector> {
   }
 
   return (word, wordClass) => {
-    const forms = formsByLemma.get(`${wordClass}:${word.replaceAll("œ", "oe")}`);
-    if (!forms) return inflectRegularWord(word, wordClass);
+    const forms =
+      formsByLemma.get(`${wordClass}:${word.replaceAll("œ", "oe")}`) ??
+      inflectRegularWord(word, wordClass);
     const spelledForms = word.includes("œ")
       ? forms.map((form) => ({ ...form, text: form.text.replaceAll("oe", "œ") }))
       : forms;

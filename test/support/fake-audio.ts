@@ -131,6 +131,7 @@ function createState() {
     recordingCount: 0,
     mode: {} as Partial<AudioMode>,
     hasMicrophonePermission: true,
+    isSessionReleased: false,
     isMicrophoneBusy: false,
     voices: [] as Voice[],
     speechRequests: [] as (SpeechOptions & { text: string })[],
@@ -187,6 +188,8 @@ function createFakeAsset(packName: string) {
 const mockAudioModule = {
   createAudioPlayer: () => fakeAudio.players[fakeAudio.players.push(new FakePlayer()) - 1],
   setAudioModeAsync: (mode: AudioMode) => Promise.resolve(void (fakeAudio.mode = mode)),
+  setIsAudioActiveAsync: (isActive: boolean) =>
+    Promise.resolve(void (fakeAudio.isSessionReleased = !isActive)),
   requestRecordingPermissionsAsync: () =>
     Promise.resolve({ granted: fakeAudio.hasMicrophonePermission }),
   useAudioRecorder: useFakeRecorder,

@@ -14,6 +14,7 @@ import { QueryBoundary } from "@/lib/components/query-boundary";
 import { AppText } from "@/lib/components/text";
 import { usePalette } from "@/lib/contexts/palette";
 import { useDictionaryQuery } from "@/lib/hooks/use-dictionary-query";
+import { useLoadingDelay } from "@/lib/hooks/use-loading-delay";
 import { findFrenchWords } from "@/lib/language/french";
 import { layout } from "@/lib/theme/layout";
 import { openEntry } from "../dictionary/entry-row";
@@ -68,10 +69,14 @@ function ReadingRow({ entry, matchedForm }: EntryReading): ReactElement {
   );
 }
 
-function WordPopover({ selection }: { selection: WordSelection }): ReactElement {
+function WordPopover({ selection }: { selection: WordSelection }): ReactElement | null {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const query = useDictionaryQuery(loadReadings, selection);
+  const isLoadingSlow = useLoadingDelay();
+  // Waiting for a quick query keeps the popover from changing size just after it appears.
+  if (query.data === undefined && !isLoadingSlow) return null;
+
   const word = findFrenchWords(selection.text)[selection.wordIndex].text;
   const opensBelow = selection.pageY < height / 2;
   const offset = (opensBelow ? selection.pageY : height - selection.pageY) + WORD_MARGIN;
