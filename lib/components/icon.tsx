@@ -46,6 +46,7 @@ const GLYPHS = {
   unselected: "radiobox-blank",
   toggleOn: "toggle-switch",
   toggleOff: "toggle-switch-off-outline",
+  explanation: "book-open-variant",
   streak: "fire",
   review: "cards",
   locked: "lock-outline",

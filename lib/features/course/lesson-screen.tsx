@@ -78,17 +78,23 @@ export function LessonScreen({ lesson }: { lesson: Lesson }): ReactElement {
     openTutor(t("tutor.phraseQuestion", { phrase: subject }), `${lesson.titleEn}: ${subject}`);
   }
 
+  function renderActions(): ReactElement | null {
+    if (!isFinalStep) return <RoundButton icon="tutor" label={t("tutor.ask")} onPress={askTutor} />;
+    if (lesson.kind === "conversation") return null;
+    return (
+      <>
+        <SpeedButton />
+        <RoundButton
+          icon="explanation"
+          label={t("lesson.backToExplanation")}
+          onPress={() => changeStep(0)}
+        />
+      </>
+    );
+  }
+
   return (
-    <Screen
-      title={getLessonTitle(lesson, i18n.language)}
-      actions={
-        isFinalStep ? (
-          <SpeedButton />
-        ) : (
-          <RoundButton icon="tutor" label={t("tutor.ask")} onPress={askTutor} />
-        )
-      }
-    >
+    <Screen title={getLessonTitle(lesson, i18n.language)} actions={renderActions()}>
       {stepIndex === 0 && <LessonIntroduction lesson={lesson} onStart={() => changeStep(1)} />}
       {stepIndex > 0 && !isFinalStep && (
         <PhraseStep lesson={lesson} stepIndex={stepIndex} onChangeStep={changeStep} />

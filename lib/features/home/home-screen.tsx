@@ -49,6 +49,12 @@ export function HomeScreen(): ReactElement {
           description={t("home.tutorHelp")}
           onPress={() => router.push("/tutor")}
         />
+        <LinkCard
+          icon="practice"
+          title={t("practice.title")}
+          description={t("practice.description")}
+          onPress={() => router.push("/practice")}
+        />
       </ScrollContent>
       <AdBanner />
     </Screen>

@@ -1,14 +1,13 @@
 import type { TFunction } from "i18next";
-import { createExampleUtterance, createVerbUtterance } from "@/lib/audio/utterances";
+import { createExampleUtterance } from "@/lib/audio/utterances";
 import { getShortGloss, splitSynonyms } from "@/lib/catalog/entry";
-import type { Verb } from "@/lib/catalog/verb";
 import { listVerbs } from "@/lib/catalog/verbs";
 import { createRange, dedupeBy } from "@/lib/collections";
-import { conjugateVerb, FRENCH_TENSE_NAMES, type Tense } from "@/lib/language/conjugation";
 import { findFrenchWords } from "@/lib/language/french";
-import { pickItem, type RandomSource, shuffleItems } from "@/lib/random";
+import { type RandomSource, shuffleItems } from "@/lib/random";
 import type { CardContent } from "../review/card-content";
 import { type Pair, type Question, ROUND_LENGTH } from "../round/question";
+import { createConjugationQuestion } from "./conjugation-question";
 import type { PracticePool } from "./practice-pool";
 
 export const GAME_IDS = ["pairs", "wordOrder", "dictation", "gender", "conjugation"] as const;
@@ -21,15 +20,6 @@ const PAIRS_PER_BOARD = 4;
 const BOARD_COUNT = 5;
 const MAX_PAIR_TEXT_LENGTH = 36;
 const SENTENCE_WORD_COUNT = { min: 3, max: 8 };
-const PRACTICE_TENSES: Tense[] = [
-  "present",
-  "present",
-  "present",
-  "nearFuture",
-  "compoundPast",
-  "imperfect",
-  "future",
-];
 
 /** Skips a word that shares a Khmer synonym with an earlier one, since either would be a match. */
 function selectUnambiguousPairs(contents: CardContent[]): Pair[] {
@@ -66,7 +56,7 @@ function toSentence({ entry, ...content }: CardContent): Pair {
 
 const buildWordOrderQuestions: QuestionBuilder = (contents, random, t) =>
   contents.map(toSentence).flatMap(({ utterance, km }) => {
-    // Capitals and punctuation stay on the words, which leaves only one correct order.
+    // Capitals and punctuation stay on the words, which rules out most other orders.
     const orderedWords = utterance.text.split(/ (?![?!:;»])/);
     if (
       orderedWords.length < SENTENCE_WORD_COUNT.min ||
@@ -117,30 +107,6 @@ const buildGenderQuestions: QuestionBuilder = (contents, _random, t) =>
       answer: entry.article,
     };
   });
-
-function createConjugationQuestion(verb: Verb, random: RandomSource, t: TFunction): Question {
-  const tense = pickItem(PRACTICE_TENSES, random);
-  const rows = conjugateVerb(verb, tense);
-  const row = pickItem(
-    rows.filter((candidate) => candidate !== null),
-    random,
-  );
-  const variants = [verb, ...verb.variants];
-  if (verb.auxiliary === "both") variants.push({ ...verb, auxiliary: "avoir" });
-  const answers = variants.flatMap(
-    (variant) => conjugateVerb(variant, tense)[rows.indexOf(row)]?.answers ?? [],
-  );
-  return {
-    kind: "typed",
-    id: verb.id,
-    prompt: `${FRENCH_TENSE_NAMES[tense]} · ${t(`verbs.tenses.${tense}.name`)}`,
-    stimulus: { text: `${row.subject}___ (${verb.infinitive})`, lang: "fr" },
-    hint: verb.km,
-    utterance: createVerbUtterance(verb, row),
-    answer: answers[0],
-    acceptedAnswers: [...answers, row.spokenText],
-  };
-}
 
 const buildConjugationQuestions: QuestionBuilder = (contents, random, t) => {
   const preferredVerbs = contents.flatMap(({ entry }) =>
