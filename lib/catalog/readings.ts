@@ -86,7 +86,8 @@ function parseReadings(range: TokenRange, rows: ReadingRow[]): Reading[] {
     ({ entry, matchedForm }) =>
       toSpellingKey(matchedForm?.text ?? entry.headword) === range.spelling,
   );
-  return exactReadings.length > 0 ? exactReadings : readings;
+  const isAccentedExpression = range.tokens.length > 1 && range.spelling !== range.key;
+  return exactReadings.length > 0 || isAccentedExpression ? exactReadings : readings;
 }
 
 /** Longer matches go first, except that two words often spell a rare idiom by chance (la ferme). */

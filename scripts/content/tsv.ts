@@ -20,7 +20,7 @@ export function readTsv(filePath: string, requiredColumns: readonly string[]): T
   const fileName = path.basename(filePath);
 
   function parseHeader(header: string[]): string[] {
-    const columns = header.map((column) => column.toLowerCase());
+    const columns = header.map((column) => normalizeField(column).toLowerCase());
     const missing = requiredColumns.filter((column) => !columns.includes(column));
     if (missing.length > 0) {
       throw new Error(`the tab-separated header lacks the columns: ${missing.join(", ")}`);
