@@ -25,7 +25,7 @@ export function hasRepetition(text: string): boolean {
 }
 
 /** A character that the learner typed may be quoted back. */
-export function findCharacterDefect(output: string, input: string): Defect {
+function findCharacterDefect(output: string, input: string): Defect {
   const foreignLetters = output.match(FOREIGN_LETTER) ?? [];
   if (foreignLetters.some((letter) => !input.includes(letter))) return "unexpected script";
   return containsReasoningMarkup(output) && !containsReasoningMarkup(input)

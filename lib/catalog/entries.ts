@@ -39,10 +39,10 @@ export async function getEntry(
 }
 
 // The first row of a ranked headword has its original rank as its id.
-const COMMON_ENTRY_IDS_SQL =
-  "SELECT id AS item FROM entry WHERE id <= 1200 AND pos IN ('n', 'v', 'adj')";
+const COMMON_ENTRY_IDS_SQL = `SELECT id AS item FROM entry JOIN entry_detail USING (id)
+  WHERE id <= 1200 AND pos IN ('n', 'v', 'adj') AND tags = '[]'`;
 
-/** Lists the most frequent nouns, verbs and adjectives. */
+/** Lists the most frequent untagged nouns, verbs and adjectives. */
 export function listCommonEntryIds(database: DictionaryDatabase): Promise<number[]> {
   return selectRows<number>(database, COMMON_ENTRY_IDS_SQL);
 }

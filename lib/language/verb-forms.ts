@@ -16,7 +16,7 @@ export type PrincipalParts = {
 export type SimpleTense =
   "present" | "imperfect" | "future" | "conditional" | "subjunctive" | "imperative";
 
-export const ABSENT_FORM = "-";
+const ABSENT_FORM = "-";
 export const REFLEXIVE_PREFIX = /^(?:se |s')/;
 
 const ER_ENDINGS = ["e", "es", "e", "ons", "ez", "ent"];

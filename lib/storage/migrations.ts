@@ -4,7 +4,7 @@ import type { TableName } from "./schema";
 export type Migration = Partial<Record<TableName, (data: unknown) => unknown>>;
 
 /** `MIGRATIONS[n - 1]` converts format version n to n + 1. Append only. */
-export const MIGRATIONS: Migration[] = [];
+const MIGRATIONS: Migration[] = [];
 
 export const FORMAT_VERSION = MIGRATIONS.length + 1;
 

@@ -37,7 +37,7 @@ function hashInputs(): string {
 }
 
 /** The rename is atomic, so that a running bundler or backend never reads a partial file. */
-export function writeGeneratedFile(fileName: string, data: string | Uint8Array): void {
+function writeGeneratedFile(fileName: string, data: string | Uint8Array): void {
   mkdirSync(GENERATED_DIRECTORY, { recursive: true });
   const filePath = path.join(GENERATED_DIRECTORY, fileName);
   const temporaryPath = `${filePath}.${process.pid}.tmp`;

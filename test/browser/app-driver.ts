@@ -6,7 +6,7 @@ import { buildLearnerData, createMemoryStore, type SeedData } from "../support/b
 const PRESS_INTERVAL_MS = 400;
 
 /** Stores learner data before the first load. */
-export async function seedLearnerData(page: Page, seed: SeedData = {}) {
+async function seedLearnerData(page: Page, seed: SeedData = {}) {
   const values = new Map<string, string>();
   new LearnerRepository(createMemoryStore(values)).replaceData(buildLearnerData(seed));
   await page.addInitScript(
@@ -42,7 +42,7 @@ export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole("button", { name, exact: true });
 }
 
-export async function waitForPressGuard(page: Page) {
+async function waitForPressGuard(page: Page) {
   await page.waitForTimeout(PRESS_INTERVAL_MS);
 }
 

@@ -54,7 +54,7 @@ function padTwoDigits(value: number): string {
   return String(value).padStart(2, "0");
 }
 
-export function createPriceItem(euros: number, cents: number): DrillItem {
+function createPriceItem(euros: number, cents: number): DrillItem {
   const [firstMistake, ...otherMistakes] = listConfusableNumbers(euros).map(
     (value) => value * 100 + cents,
   );

@@ -2,7 +2,7 @@ import { toSearchKey } from "@/lib/language/search-key";
 import { learnerData$ } from "@/lib/storage/learner-data";
 import type { TranslationRecord } from "@/lib/storage/schema";
 
-export const MAX_HISTORY_RECORDS = 200;
+const MAX_HISTORY_RECORDS = 200;
 
 function hasSameInput(a: TranslationRecord, b: TranslationRecord): boolean {
   return a.direction === b.direction && a.input === b.input;
