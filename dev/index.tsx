@@ -5,6 +5,7 @@ import { getAppConfig } from "@/lib/app-config";
 import { AppRoot } from "@/lib/root/app-root";
 import { createPhoneServices } from "@/lib/root/phone-services";
 import { standInAdSlot } from "./ad-slot";
+import { startSearchBenchmark } from "./bench/search-page";
 import { createBrowserServices } from "./browser/services";
 
 const createServices = Platform.OS === "web" ? createBrowserServices : createPhoneServices;
@@ -14,9 +15,7 @@ const benchmarkEngine =
   Platform.OS === "web" && new URLSearchParams(location.search).get("searchBenchmark");
 
 if (benchmarkEngine) {
-  void import("./bench/search-page").then((page) =>
-    page.startSearchBenchmark(benchmarkEngine, services.dictionary),
-  );
+  void startSearchBenchmark(benchmarkEngine, services.dictionary);
 } else {
   registerRootComponent(() => <AppRoot services={services} />);
 }

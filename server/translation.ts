@@ -80,12 +80,15 @@ export async function translateWithGrounding(
   const { direction, text } = request;
   if (!/\p{L}/u.test(text)) return toAsciiDigits(text);
 
+  const pair = await findSentence(dependencies.dictionary, text, getSourceLanguage(direction));
+  const pairTranslation = pair?.[getTargetLanguage(direction)];
+  // A lesson keyword (une école) is not a sentence, and gives way to the dictionary's headword.
+  if (pair && pairTranslation && /[.?!]$/.test(pair.fr)) return pairTranslation;
+
   const words = await glossText(dependencies.dictionary, text);
-  const wordTranslation = translateSingleWord(request, words);
-  if (wordTranslation) return wordTranslation;
-
-  const sentence = await findSentence(dependencies.dictionary, text, getSourceLanguage(direction));
-  if (sentence) return sentence[getTargetLanguage(direction)];
-
-  return translateWithModel(dependencies, request, clientSignal, selectGlossary(words));
+  return (
+    translateSingleWord(request, words) ??
+    pairTranslation ??
+    translateWithModel(dependencies, request, clientSignal, selectGlossary(words))
+  );
 }

@@ -26,6 +26,11 @@ const WHOLE_SENSE_SQL = `
   CROSS JOIN search_key ON search_key.key = requested.value AND tier = ${TIER.wholeSense}
   CROSS JOIN entry ON entry.id = entry_id`;
 
+const KNOWN_KEYS_SQL = `
+  SELECT json_quote(value) AS item FROM json_each($keys) AS requested
+  WHERE EXISTS (
+    SELECT 1 FROM search_key WHERE search_key.key = requested.value AND tier = ${TIER.wholeSense})`;
+
 /** For each cluster index, lists the segments that start there, shortest first. */
 function listCandidateSegments(run: string): Segment[][] {
   const clusters = splitKhmerClusters(run);
@@ -71,6 +76,10 @@ function mergeUnknownWords(words: GlossedWord[]): GlossedWord[] {
   return merged;
 }
 
+function serializeKeys(segments: Segment[]): string {
+  return JSON.stringify([...new Set(segments.map(({ key }) => key))]);
+}
+
 /** Splits Khmer text by the dictionary's own senses, because Hermes has no `Intl.Segmenter`. */
 export async function glossKhmerText(
   database: DictionaryDatabase,
@@ -78,17 +87,25 @@ export async function glossKhmerText(
 ): Promise<GlossedWord[]> {
   const runs = normalizeKhmerClusters(text).match(/[\u1780-\u17D3]+/g) ?? [];
   const candidatesByRun = runs.map(listCandidateSegments);
-  const keys = new Set(candidatesByRun.flat(2).map((segment) => segment.key));
+  const knownKeys = new Set(
+    await selectRows<string>(database, KNOWN_KEYS_SQL, {
+      $keys: serializeKeys(candidatesByRun.flat(2)),
+    }),
+  );
+  const segmentsByRun = candidatesByRun.map((candidates) =>
+    selectSegments(candidates, (key) => knownKeys.has(key)),
+  );
+
   const rows = await selectRows<[string, number, SummaryRow]>(database, WHOLE_SENSE_SQL, {
-    $keys: JSON.stringify([...keys]),
+    $keys: serializeKeys(segmentsByRun.flat()),
   });
   rows.sort(([, weightA], [, weightB]) => weightA - weightB);
   const rowsByKey = groupBy(rows, ([key]) => key);
 
-  return candidatesByRun.flatMap((candidates) => {
-    const words = selectSegments(candidates, (key) => rowsByKey.has(key)).map((segment) => ({
-      text: segment.text,
-      entries: (rowsByKey.get(segment.key) ?? [])
+  return segmentsByRun.flatMap((segments) => {
+    const words = segments.map(({ text, key }) => ({
+      text,
+      entries: (rowsByKey.get(key) ?? [])
         .slice(0, MAX_ENTRIES_PER_WORD)
         .map(([, , summary]) => parseSummaryRow(summary)),
     }));
