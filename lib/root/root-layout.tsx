@@ -3,19 +3,15 @@ import { PortalHost } from "@rn-primitives/portal";
 import { Stack, usePathname } from "expo-router";
 import { type PropsWithChildren, type ReactElement, useEffect } from "react";
 import { View } from "react-native";
-import { getEntries } from "@/lib/catalog/entries";
 import { ToastHost } from "@/lib/components/toast";
 import { useServices } from "@/lib/contexts/services";
 import { ReminderHost } from "@/lib/features/habit/reminder-host";
 import { WordPopoverHost } from "@/lib/features/word-lookup/word-popover";
-import { useDictionaryQuery } from "@/lib/hooks/use-dictionary-query";
 import { subscribeToAppState } from "@/lib/hooks/use-is-foreground";
 import { openModalCount$ } from "@/lib/hooks/use-modal-presence";
 import { retryFailedSaves, settings$ } from "@/lib/storage/learner-data";
 import { layout } from "@/lib/theme/layout";
 import { StorageProblemDialog } from "./storage-problem-dialog";
-
-const NO_ENTRY_IDS: number[] = [];
 
 /** A separate component, so that these subscriptions do not re-render the navigator. */
 function AppEffects(): null {
@@ -23,8 +19,6 @@ function AppEffects(): null {
   const pathname = usePathname();
   useEffect(() => () => player.stopPlayback(), [player, pathname]);
   useEffect(() => subscribeToAppState(retryFailedSaves), []);
-  // Opens the dictionary in the background, so that the first search does not wait for it.
-  useDictionaryQuery(getEntries, NO_ENTRY_IDS);
   return null;
 }
 

@@ -10,9 +10,16 @@ export const PLAYBACK_RATES = [1, 0.75, 0.5] as const;
 export const MAX_INTERVAL_DAYS = 36_500;
 export const MIN_EASE = 1.3;
 
-const count = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
+/** One predicate instead of a pipe of four, because every card is validated at startup. */
+function createIntegerSchema(max: number): v.GenericSchema<number> {
+  return v.custom<number>(
+    (value) => Number.isInteger(value) && Number(value) >= 0 && Number(value) <= max,
+  );
+}
+
+const count = createIntegerSchema(Number.MAX_SAFE_INTEGER);
 /** Epoch milliseconds, within the range of `Date`. */
-const timestamp = v.pipe(count, v.maxValue(8.64e15));
+const timestamp = createIntegerSchema(8.64e15);
 const localDate = v.pipe(v.string(), v.isoDate());
 
 const settingsSchema = v.object({
@@ -33,7 +40,7 @@ const settingsSchema = v.object({
 const lessonProgressSchema = v.object({
   lessonId: v.string(),
   status: v.picklist(["not_started", "in_progress", "done"]),
-  bestScore: v.pipe(count, v.maxValue(100)),
+  bestScore: createIntegerSchema(100),
   /** The step of the lesson player to resume at. */
   stepIndex: count,
   /** The grades of an unfinished quiz, by quiz item id. */
@@ -46,8 +53,8 @@ const reviewCardSchema = v.object({
   sourceType: v.picklist(["phrase", "entry", "example"]),
   sourceId: v.string(),
   dueAt: timestamp,
-  intervalDays: v.pipe(count, v.maxValue(MAX_INTERVAL_DAYS)),
-  ease: v.pipe(v.number(), v.finite(), v.minValue(MIN_EASE)),
+  intervalDays: createIntegerSchema(MAX_INTERVAL_DAYS),
+  ease: v.custom<number>((value) => Number.isFinite(value) && Number(value) >= MIN_EASE),
   reps: count,
   lapses: count,
 });

@@ -11,7 +11,8 @@ export const orphanedCardIds$ = observable(new Set<string>());
 
 export function listCards(): ReviewCard[] {
   const orphanedIds = orphanedCardIds$.get();
-  return Object.values(learnerData$.cards.get()).filter((card) => !orphanedIds.has(card.id));
+  const cards = Object.values(learnerData$.cards.get());
+  return orphanedIds.size === 0 ? cards : cards.filter((card) => !orphanedIds.has(card.id));
 }
 
 export function findCard(source: CardSource): ReviewCard | undefined {

@@ -27,6 +27,7 @@ type EntryReading = { entry: DictEntry; matchedForm?: InflectedForm };
 
 const WORD_MARGIN = 24;
 const EDGE_MARGIN = 56;
+const WARM_UP_SELECTION: WordSelection = { text: "la porte", wordIndex: 1, pageY: 0 };
 
 function closePopover(): void {
   wordSelection$.set(null);
@@ -117,6 +118,8 @@ function WordPopover({ selection }: { selection: WordSelection }): ReactElement 
 
 export function WordPopoverHost(): ReactElement | null {
   const selection = useValue(wordSelection$);
+  // Opens the dictionary at startup, so that the first lookup or search does not wait for it.
+  useDictionaryQuery(loadReadings, WARM_UP_SELECTION);
   return selection && <WordPopover selection={selection} />;
 }
 
