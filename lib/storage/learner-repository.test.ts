@@ -1,6 +1,6 @@
 import { createRange } from "@/lib/collections";
 import storedValuesV1 from "@/test/fixtures/storage-v1.json";
-import backupV1 from "@/test/fixtures/backup-v1.json";
+import learnerData from "@/test/fixtures/learner-data.json";
 import {
   buildCard,
   buildCardTable,
@@ -36,9 +36,7 @@ function listQuarantinedValues(store: KeyValueStore) {
 }
 
 test("format version 1 loads whole", () => {
-  expect(loadData(createMemoryStore(new Map(Object.entries(storedValuesV1))))).toEqual(
-    backupV1.data,
-  );
+  expect(loadData(createMemoryStore(new Map(Object.entries(storedValuesV1))))).toEqual(learnerData);
 });
 
 test("saving one card writes one shard", () => {

@@ -1,6 +1,8 @@
 import { str as computeCrc32 } from "crc-32";
+import { createRange } from "@/lib/collections";
 import type { KeyValueStore } from "./key-value-store";
 import { createEmptyLearnerData, type LearnerData, TABLE_NAMES, type TableName } from "./schema";
+import { deserializeData, serializeData, type SerializedData } from "./serialized-data";
 import { decodeValue, encodeValue } from "./stored-value";
 
 type Rows = Record<string, unknown>;
@@ -15,11 +17,21 @@ function hashText(text: string): number {
   return computeCrc32(text) >>> 0;
 }
 
+/** Part of the stored format. Hashes only the last characters, since it runs for every row on a save. */
+function getShardIndex(rowKey: string): number {
+  const end = rowKey.length;
+  return (
+    (rowKey.charCodeAt(end - 3) * 100 +
+      rowKey.charCodeAt(end - 2) * 10 +
+      rowKey.charCodeAt(end - 1)) %
+    SHARD_COUNT
+  );
+}
+
 /** Stores learner data under `<generation>/<table>[/<shard>]`, one JSON envelope per key. */
 export class LearnerRepository {
   private generation: number;
   private readonly unsavedTables = new Map<TableName, unknown>();
-  private readonly rowKeysByStorageKey = new Map<string, Set<string>>();
 
   constructor(private readonly store: KeyValueStore) {
     this.generation = Number(store.getString(GENERATION_KEY) ?? 0);
@@ -27,7 +39,7 @@ export class LearnerRepository {
 
   /** Copies each unreadable value to a quarantine key, which is never overwritten or removed. */
   loadData(onQuarantine: (storageKey: string) => void): LearnerData {
-    const data: Record<TableName, unknown> = createEmptyLearnerData();
+    const data: Record<TableName, unknown> = serializeData(createEmptyLearnerData());
     for (const storageKey of this.listStorageKeys(this.generation)) {
       const table = TABLE_NAMES.find((name) => name === storageKey.split("/")[1]);
       if (!table) continue;
@@ -39,13 +51,12 @@ export class LearnerRepository {
         onQuarantine(storageKey);
       }
       if (SHARDED_TABLES.includes(table)) {
-        Object.assign(data[table] as Rows, decoded.data);
-        this.rowKeysByStorageKey.set(storageKey, new Set(Object.keys(decoded.data as Rows)));
+        (data[table] as unknown[]).push(...(decoded.data as unknown[]));
       } else {
         data[table] = decoded.data;
       }
     }
-    return data as LearnerData;
+    return deserializeData(data as SerializedData);
   }
 
   /** With `changedRowKeys`, a sharded table rewrites only the shards that hold those rows. */
@@ -89,33 +100,14 @@ export class LearnerRepository {
       this.store.set(tableKey, encodeValue(data));
       return;
     }
+    const shards = changedRowKeys?.map(getShardIndex) ?? createRange(SHARD_COUNT);
+    const rowsByShard = new Map(shards.map((shard): [number, unknown[]] => [shard, []]));
     const rows = data as Rows;
-    this.writeShards(
-      tableKey,
-      rows,
-      changedRowKeys ?? [...this.listRowKeys(tableKey), ...Object.keys(rows)],
-    );
-  }
-
-  private writeShards(tableKey: string, rows: Rows, changedRowKeys: string[]): void {
-    const changedShards = new Map<string, Set<string>>();
-    for (const rowKey of changedRowKeys) {
-      const storageKey = `${tableKey}/${hashText(rowKey) % SHARD_COUNT}`;
-      const rowKeys = this.rowKeysByStorageKey.get(storageKey) ?? new Set();
-      this.rowKeysByStorageKey.set(storageKey, rowKeys.add(rowKey));
-      changedShards.set(storageKey, rowKeys);
+    for (const rowKey in rows) rowsByShard.get(getShardIndex(rowKey))?.push(rows[rowKey]);
+    for (const [shard, shardRows] of rowsByShard) {
+      if (shardRows.length > 0) this.store.set(`${tableKey}/${shard}`, encodeValue(shardRows));
+      else this.store.remove(`${tableKey}/${shard}`);
     }
-    for (const [storageKey, rowKeys] of changedShards) {
-      // A deleted row is undefined, which JSON omits.
-      const shard = Object.fromEntries(Array.from(rowKeys, (rowKey) => [rowKey, rows[rowKey]]));
-      this.store.set(storageKey, encodeValue(shard));
-    }
-  }
-
-  private listRowKeys(tableKey: string): string[] {
-    return [...this.rowKeysByStorageKey]
-      .filter(([storageKey]) => storageKey.startsWith(`${tableKey}/`))
-      .flatMap(([, rowKeys]) => [...rowKeys]);
   }
 
   private listStorageKeys(generation: number): string[] {
@@ -125,7 +117,6 @@ export class LearnerRepository {
   private removeGeneration(generation: number): void {
     for (const storageKey of this.listStorageKeys(generation)) {
       this.store.remove(storageKey);
-      this.rowKeysByStorageKey.delete(storageKey);
     }
   }
 }

@@ -1,6 +1,6 @@
 import type { TableName } from "./schema";
 
-/** Converts the tables that changed. A keyed table may be passed in one shard at a time. */
+/** Converts the serialized tables that changed. Cards and days may be passed one shard at a time. */
 export type Migration = Partial<Record<TableName, (data: unknown) => unknown>>;
 
 /** `MIGRATIONS[n - 1]` converts format version n to n + 1. Append only. */

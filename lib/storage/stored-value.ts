@@ -1,6 +1,7 @@
 import * as v from "valibot";
 import { FORMAT_VERSION, migrateTable } from "./migrations";
-import { createEmptyLearnerData, learnerDataSchema, type TableName } from "./schema";
+import { createEmptyLearnerData, type TableName } from "./schema";
+import { serializeData, serializedDataSchema } from "./serialized-data";
 
 export type DecodedValue = {
   /** The readable part of the value, or the table's default. */
@@ -26,8 +27,8 @@ function omitInvalidItems(data: unknown, invalidKeys: Set<unknown>, defaults: un
 }
 
 export function decodeValue(table: TableName, text: string): DecodedValue {
-  const schema: v.GenericSchema = learnerDataSchema.entries[table];
-  const defaults = createEmptyLearnerData()[table];
+  const schema: v.GenericSchema = serializedDataSchema.entries[table];
+  const defaults = serializeData(createEmptyLearnerData())[table];
   try {
     const envelope = v.parse(envelopeSchema, JSON.parse(text));
     const data = migrateTable(table, envelope.data, envelope.version);

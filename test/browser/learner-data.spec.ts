@@ -1,10 +1,10 @@
 import type { LearnerData } from "@/lib/storage/schema";
-import backupV1 from "../fixtures/backup-v1.json";
+import learnerData from "../fixtures/learner-data.json";
 import { buildLearnerData } from "../support/builders";
 import { getButton, openApp, readLearnerData } from "./app-driver";
 import { expect, type Page, test } from "./fixtures";
 
-const DATA = buildLearnerData({ ...(backupV1.data as LearnerData), settings: {} });
+const DATA = buildLearnerData({ ...(learnerData as LearnerData), settings: {} });
 
 test.beforeEach(({ page }) => openApp(page, "/settings", DATA));
 

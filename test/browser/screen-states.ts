@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 import { createRange } from "@/lib/collections";
 import type { LearnerData } from "@/lib/storage/schema";
 import type en from "@/locales/en.json";
-import backupV1 from "../fixtures/backup-v1.json";
+import learnerData from "../fixtures/learner-data.json";
 import { buildLessonSeed, buildMetDays, type SeedData } from "../support/builders";
 import { disconnectNetwork, getButton } from "./app-driver";
 
@@ -13,7 +13,7 @@ export type ScreenState = {
   prepareState?: (page: Page, strings: typeof en) => Promise<unknown>;
 };
 
-const { lessons, cards, history, starred, recentEntryIds } = backupV1.data as LearnerData;
+const { lessons, cards, history, starred, recentEntryIds } = learnerData as LearnerData;
 const recentDates = [1, 2, 3, 4, 6, 9, 10, 15].map((daysAgo) =>
   new Date(Date.now() - daysAgo * 86_400_000).toLocaleDateString("sv", {
     timeZone: "Asia/Phnom_Penh",

@@ -2,7 +2,12 @@ import * as v from "valibot";
 import { envelopeSchema } from "@/lib/storage/stored-value";
 import { FORMAT_VERSION, migrateTable } from "@/lib/storage/migrations";
 import type { PickedFile } from "@/lib/platform/types";
-import { type LearnerData, learnerDataSchema, TABLE_NAMES, toCardKey } from "@/lib/storage/schema";
+import { type LearnerData, TABLE_NAMES } from "@/lib/storage/schema";
+import {
+  deserializeData,
+  serializeData,
+  serializedDataSchema,
+} from "@/lib/storage/serialized-data";
 
 export type Backup = { exportedAt: number; data: LearnerData };
 export type BackupRejection = "oversized" | "damaged" | "foreign" | "newer";
@@ -24,7 +29,7 @@ export function serializeBackup({ exportedAt, data }: Backup): string {
     format: FORMAT_NAME,
     version: FORMAT_VERSION,
     exportedAt: new Date(exportedAt).toISOString(),
-    data,
+    data: serializeData(data),
   });
 }
 
@@ -35,15 +40,6 @@ function parseJson(text: string): unknown {
   } catch {
     return undefined;
   }
-}
-
-/** Rows are looked up by key, so a row stored under another key could never be updated. */
-function hasConsistentKeys({ cards, days, lessons }: LearnerData): boolean {
-  return (
-    Object.entries(cards).every(([key, card]) => key === toCardKey(card)) &&
-    Object.entries(days).every(([key, day]) => key === day.date) &&
-    Object.entries(lessons).every(([key, progress]) => key === progress.lessonId)
-  );
 }
 
 export function parseBackup(text: string): BackupReadResult {
@@ -57,10 +53,7 @@ export function parseBackup(text: string): BackupReadResult {
       table,
       migrateTable(table, file.data[table], file.version),
     ]);
-    const data = v.parse(
-      v.pipe(learnerDataSchema, v.check(hasConsistentKeys)),
-      Object.fromEntries(tables),
-    );
+    const data = deserializeData(v.parse(serializedDataSchema, Object.fromEntries(tables)));
     return { backup: { exportedAt: Date.parse(file.exportedAt), data } };
   } catch {
     return { rejection: "damaged" };
