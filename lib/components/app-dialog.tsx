@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { layout } from "@/lib/theme/layout";
 import { Button } from "./button";
-import { ModalLayer } from "./modal-layer";
-import { AppText, Heading } from "./text";
+import { ModalLayer, ModalTitle } from "./modal-layer";
+import { AppText } from "./text";
 
 type Props = {
   title: string;
@@ -26,9 +26,9 @@ export function AppDialog({ title, message, action, onDismiss, children }: Props
   return (
     <ModalLayer label={title} onDismiss={onDismiss}>
       <View style={styles.content}>
-        <Heading size="row" color="text">
+        <ModalTitle size="row" color="text">
           {title}
-        </Heading>
+        </ModalTitle>
         {message !== undefined && <AppText>{message}</AppText>}
         {children}
         <View style={[layout.wrap, styles.buttons]}>

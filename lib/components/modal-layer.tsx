@@ -11,6 +11,7 @@ import {
 import { usePalette } from "@/lib/contexts/palette";
 import { useModalPresence } from "@/lib/hooks/use-modal-presence";
 import { RADIUS } from "@/lib/theme/metrics";
+import { type AppTextProps, Heading } from "./text";
 
 type Props = {
   label: string;
@@ -23,6 +24,15 @@ type Props = {
 
 const MAX_PANEL_WIDTH = 420;
 const MARGIN = 16;
+
+/** The heading that names the enclosing `ModalLayer`. */
+export function ModalTitle(props: AppTextProps): ReactElement {
+  return (
+    <DialogPrimitive.Title asChild>
+      <Heading {...props} />
+    </DialogPrimitive.Title>
+  );
+}
 
 /** A modal panel. A press outside it or Android's back button dismisses it. */
 export function ModalLayer({

@@ -8,7 +8,7 @@ import { getEntries } from "@/lib/catalog/entries";
 import type { DictEntry, InflectedForm } from "@/lib/catalog/entry";
 import { findWordReadings } from "@/lib/catalog/readings";
 import { Button, RoundButton } from "@/lib/components/button";
-import { ModalLayer } from "@/lib/components/modal-layer";
+import { ModalLayer, ModalTitle } from "@/lib/components/modal-layer";
 import { PlayButton } from "@/lib/components/playback-controls";
 import { QueryBoundary } from "@/lib/components/query-boundary";
 import { AppText } from "@/lib/components/text";
@@ -93,9 +93,11 @@ function WordPopover({ selection }: { selection: WordSelection }): ReactElement 
       maxHeight={height - offset - EDGE_MARGIN}
     >
       <View style={[layout.row, styles.header]}>
-        <AppText lang="fr" font="bold" color="accent" style={layout.fill}>
-          {word}
-        </AppText>
+        <View style={layout.fill}>
+          <ModalTitle lang="fr" color="accent">
+            {word}
+          </ModalTitle>
+        </View>
         <RoundButton icon="close" label={t("common.close")} onPress={closePopover} />
       </View>
       <QueryBoundary query={query}>
